@@ -1,0 +1,5 @@
+export * from './category';
+export * from './location';
+export * from './photo';
+export * from './recordFields';
+export * from './syncedRecord';

@@ -1,0 +1,3 @@
+export * from './cleanText';
+export * from './codePoints';
+export * from './formatCount';
