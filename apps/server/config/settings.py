@@ -1,8 +1,11 @@
 """Settings from the environment, with production's defaults. See docs/deployment.md."""
 
+from datetime import timedelta
 from pathlib import Path
 
 import environ
+
+from config.rates import parse_rate
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 env = environ.Env()
@@ -24,6 +27,8 @@ INSTALLED_APPS = [
     "rest_framework.authtoken",
     "drf_spectacular",
     "accounts",
+    "catalog",
+    "geocoding",
     "sharing",
 ]
 
@@ -87,8 +92,18 @@ CHANNEL_LAYERS = {
 }
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-challenges": {
+        "task": "accounts.tasks.delete_expired_challenges",
+        "schedule": timedelta(minutes=5),
+    }
+}
 
 # Mail
 
@@ -99,14 +114,40 @@ DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
 # API
 
 REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["core.json.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["core.json.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.json.JsonOnlyNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "EXCEPTION_HANDLER": "core.errors.handle_exception",
+    "NON_FIELD_ERRORS_KEY": "body",
 }
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Pinfold API",
+    "DESCRIPTION": "docs/api.md explains the revision rules and the WebSocket at /changes.",
     "VERSION": "1.0.0",
     "OAS_VERSION": "3.1.0",
+    "ENFORCE_NON_BLANK_FIELDS": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "ErrorCode": "core.schema.ERROR_CODES",
+        "LocationSource": "catalog.models.LOCATION_SOURCES",
+        "RecordType": "catalog.models.RECORD_TYPES",
+        "ServiceStatus": "core.health.SERVICE_STATUSES",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "accounts.schema.add_socket_messages",
+    ],
+}
+
+RATE_LIMITS = {
+    "code_per_address": parse_rate(env.str("CODE_RATE_PER_ADDRESS", default="10/hour")),
+    "code_per_client": parse_rate(env.str("CODE_RATE_PER_CLIENT", default="30/hour")),
+    "geocode_per_client": parse_rate(env.str("GEOCODE_RATE_PER_CLIENT", default="60/minute")),
 }
 
 GEOCODER_URL: str = env.str("GEOCODER_URL", default="")
@@ -118,3 +159,25 @@ ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", default="app.pinfold
 ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
 APP_STORE_URL: str = env.str("APP_STORE_URL", default="")
 PLAY_STORE_URL: str = env.str("PLAY_STORE_URL", default="")
+
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "core.logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "INFO"},
+    "loggers": {
+        # The access log already lists each 4xx response.
+        "django.request": {"level": "ERROR"},
+        # At INFO, httpx logs each URL, and a geocoder URL holds the search text.
+        "httpx": {"level": "WARNING"},
+        "httpcore": {"level": "WARNING"},
+    },
+}
