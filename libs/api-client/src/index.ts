@@ -1,1 +1,7 @@
-export {};
+export interface ApiClient {
+  baseUrl: string;
+}
+
+export function createApiClient({ baseUrl }: { baseUrl: string }): ApiClient {
+  return { baseUrl };
+}

@@ -1,1 +1,3 @@
-export {};
+export * from './groupLocations';
+export * from './memoizeByIdentity';
+export * from './sortLocations';

@@ -1,0 +1,3 @@
+export * from './FeaturesContext';
+export * from './openFeatures';
+export * from './useNetworkState';

@@ -1,0 +1,48 @@
+import {
+  compareStrings,
+  memoizeByIdentity,
+  type Category,
+  type Location,
+  type SyncedRecord,
+} from '@pinfold/domain';
+import type { CatalogState } from './Catalog';
+
+export function findLiveRecord<Stored extends SyncedRecord>(
+  records: ReadonlyMap<string, Stored>,
+  id: string | null,
+): Stored | undefined {
+  const record = id === null ? undefined : records.get(id);
+  return record?.deletedAt === null ? record : undefined;
+}
+
+export function findLiveRecords<Stored extends SyncedRecord>(
+  records: ReadonlyMap<string, Stored>,
+  ids: readonly string[],
+): Stored[] {
+  return ids.flatMap((id) => findLiveRecord(records, id) ?? []);
+}
+
+function listLiveRecords<Stored extends SyncedRecord>(
+  records: ReadonlyMap<string, Stored>,
+): Stored[] {
+  return [...records.values()].filter((record) => record.deletedAt === null);
+}
+
+const listLocations = memoizeByIdentity(listLiveRecords<Location>);
+
+// Two devices can assign the same sortOrder; the id makes both show the same order.
+const listCategories = memoizeByIdentity((categories: CatalogState['categories']) =>
+  listLiveRecords(categories).sort(
+    (first, second) => first.sortOrder - second.sortOrder || compareStrings(first.id, second.id),
+  ),
+);
+
+/** The live locations, in no particular order. The array is the same until one changes. */
+export function selectLocations(state: CatalogState): readonly Location[] {
+  return listLocations(state.locations);
+}
+
+/** The live categories, in the user's order. The array is the same until one changes. */
+export function selectCategories(state: CatalogState): readonly Category[] {
+  return listCategories(state.categories);
+}

@@ -1,0 +1,3 @@
+export * from './coverFiles';
+export * from './coverCleanup';
+export * from './useCoverUri';

@@ -1,0 +1,2 @@
+export * from './openSettings';
+export * from './useSetting';

@@ -1,0 +1,4 @@
+export * from './formatVersion';
+export * from './journal';
+export * from './parseJson';
+export * from './StorageWriteError';
