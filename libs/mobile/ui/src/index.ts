@@ -1,1 +1,10 @@
-export {};
+export * from './categories';
+export * from './controls';
+export * from './feedback';
+export * from './fields';
+export * from './layout';
+export * from './lists';
+export * from './map';
+export * from './sheets';
+export * from './theme';
+export * from './typography';

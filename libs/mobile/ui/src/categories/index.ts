@@ -1,0 +1,4 @@
+export * from './CategoryBadge';
+export * from './CategoryGlyph';
+export * from './CategoryTile';
+export * from './icons';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../controls';
+import { spacing } from '../theme';
+import { IconTile, Text, type Glyph, type Tone } from '../typography';
+
+interface EmptyStateProps {
+  glyph: Glyph;
+  title: string;
+  description: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+/** Fills the space of content that is empty or failed, and offers the next step. */
+export function EmptyState({
+  glyph,
+  title,
+  description,
+  tone,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconTile glyph={glyph} size={88} tone={tone} />
+      <View style={styles.message}>
+        <Text role="heading" variant="heading" style={styles.centeredText}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.centeredText}>
+          {description}
+        </Text>
+      </View>
+      {action && <Button variant="tonal" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingVertical: spacing.xxl,
+  },
+  message: { maxWidth: 290, gap: spacing.xs },
+  centeredText: { textAlign: 'center' },
+  action: { paddingHorizontal: spacing.xl },
+});

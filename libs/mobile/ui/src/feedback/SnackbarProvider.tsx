@@ -1,0 +1,89 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from '../controls';
+import { sizes, spacing } from '../theme';
+import { Snackbar } from './Snackbar';
+
+const SNACKBAR_TIMEOUT_MS = 5000;
+
+/** Replaces the current snackbar. The returned function hides this one, if it is still shown. */
+type ShowSnackbar = (message: string, action?: Action) => () => void;
+
+interface SnackbarContent {
+  id: number;
+  message: string;
+  action?: Action;
+}
+
+const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarVisibilityContext = createContext(false);
+
+export function useShowSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(ShowSnackbarContext);
+  if (showSnackbar === null) {
+    throw new Error('useShowSnackbar requires a SnackbarProvider');
+  }
+  return showSnackbar;
+}
+
+/** For floating controls, which move above the snackbar while it is shown. */
+export function useIsSnackbarVisible(): boolean {
+  return useContext(SnackbarVisibilityContext);
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  const lastId = useRef(0);
+
+  const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
+    lastId.current += 1;
+    const id = lastId.current;
+    setContent({ id, message, action });
+    return () => setContent((current) => (current?.id === id ? null : current));
+  }, []);
+
+  useEffect(() => {
+    if (content === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setContent(null), SNACKBAR_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  return (
+    <ShowSnackbarContext value={showSnackbar}>
+      <SnackbarVisibilityContext value={content !== null}>{children}</SnackbarVisibilityContext>
+      {content && (
+        <View style={[styles.host, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}>
+          <Snackbar
+            key={content.id}
+            message={content.message}
+            action={content.action}
+            onDismiss={() => setContent(null)}
+          />
+        </View>
+      )}
+    </ShowSnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,83 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Dimensions, Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { durations, useColors } from '../theme';
+import { SheetPanel, type SheetHeading } from './SheetPanel';
+
+export interface SheetVisibility {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Closes the sheet, and runs `nextAction` once it is gone. */
+export type CloseSheet = (nextAction?: () => void) => void;
+
+interface SheetProps extends SheetVisibility, SheetHeading {
+  children: (closeSheet: CloseSheet) => ReactNode;
+}
+
+/**
+ * The app's only modal. iOS presents no picker, screen or other sheet while one is closing, so start
+ * those through `closeSheet`, and keep the sheet mounted until then.
+ */
+export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps): ReactElement {
+  const colors = useColors();
+  // The animation library reads a duration of 0 as its default of one second.
+  const durationMs = useReducedMotion() ? 1 : durations.medium;
+  const pendingAction = useRef<(() => void) | undefined>(undefined);
+
+  function closeSheet(nextAction?: () => void): void {
+    pendingAction.current = nextAction;
+    onClose();
+  }
+
+  function runPendingAction(): void {
+    const action = pendingAction.current;
+    pendingAction.current = undefined;
+    action?.();
+  }
+
+  // On iOS, `onModalHide` fires before the view controller has been dismissed.
+  const dismissalHandler =
+    Platform.OS === 'ios' ? { onDismiss: runPendingAction } : { onModalHide: runPendingAction };
+
+  return (
+    <Modal
+      aria-label={heading.title}
+      isVisible={isVisible}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.5}
+      deviceHeight={Dimensions.get('screen').height}
+      statusBarTranslucent
+      useNativeDriver
+      useNativeDriverForBackdrop
+      onAccessibilityEscape={onClose}
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      onModalWillShow={Keyboard.dismiss}
+      style={styles.modal}
+      {...dismissalHandler}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <SheetPanel isVisible={isVisible} onClose={onClose} {...heading}>
+          {children(closeSheet)}
+        </SheetPanel>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,3 @@
+export * from './ConfirmationSheet';
+export * from './Sheet';
+export * from './useSheetState';
