@@ -25,6 +25,7 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    fakeTimers: { enableGlobally: true },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/render/setup.ts'],

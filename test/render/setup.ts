@@ -5,5 +5,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('./fakeBackHandler'),
+);
 
 setUpTests();
+// React captures a stack for each element that it creates, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;

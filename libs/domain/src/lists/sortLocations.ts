@@ -20,6 +20,10 @@ export function sortByName(locations: readonly Location[]): Location[] {
   return [...locations].sort((first, second) => compare(first.name, second.name));
 }
 
+export function listFavorites(locations: readonly Location[]): Location[] {
+  return sortByName(locations.filter(({ isFavorite }) => isFavorite));
+}
+
 export function sortByNewest(locations: readonly Location[]): Location[] {
   return [...locations].sort((first, second) => compareStrings(second.createdAt, first.createdAt));
 }

@@ -1,3 +1,4 @@
 export * from './cleanText';
 export * from './codePoints';
 export * from './formatCount';
+export * from './formatDay';

@@ -5,14 +5,18 @@ import { findLiveRecords, selectCategories } from './selectors';
 import { commitWithUndo } from './undo';
 
 /** Adds a visible category after all others. */
-export function createCategory(catalog: Catalog, values: CategoryFormValues): Category {
+export function createCategory(
+  catalog: Catalog,
+  values: CategoryFormValues,
+  id = catalog.createId(),
+): Category {
   const lastCategory = selectCategories(catalog.store.getState()).at(-1);
   const fields = {
     ...values,
     isVisibleOnMap: true,
     sortOrder: (lastCategory?.sortOrder ?? -1) + 1,
   };
-  const category = { ...buildNewRecord(catalog), ...fields, baseFields: fields };
+  const category = { ...buildNewRecord(catalog, id), ...fields, baseFields: fields };
   catalog.commit({ categories: [category] });
   return category;
 }

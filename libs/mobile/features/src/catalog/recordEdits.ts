@@ -5,10 +5,10 @@ export function getUnsyncedState(catalog: Catalog): SyncState {
   return catalog.store.getState().checkpoint.accountId === null ? 'local' : 'pending';
 }
 
-export function buildNewRecord(catalog: Catalog): SyncedRecord {
+export function buildNewRecord(catalog: Catalog, id = catalog.createId()): SyncedRecord {
   const timestamp = toTimestamp(catalog.getTime());
   return {
-    id: catalog.createId(),
+    id,
     createdAt: timestamp,
     updatedAt: timestamp,
     deletedAt: null,

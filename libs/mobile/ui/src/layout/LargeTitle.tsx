@@ -36,11 +36,11 @@ interface CollapsedTitle {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
-export function useCollapsedTitle(title: string): CollapsedTitle {
+export function useCollapsedTitle(title: string, collapseOffset = COLLAPSE_OFFSET): CollapsedTitle {
   const [isCollapsed, setIsCollapsed] = useState(false);
   const handleScroll = useCallback<CollapsedTitle['handleScroll']>(
-    (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
-    [],
+    (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset),
+    [collapseOffset],
   );
 
   return { collapsedTitle: isCollapsed ? title : undefined, handleScroll };

@@ -1,0 +1,52 @@
+import type { Location } from '@pinfold/domain';
+import { CheckMark, Icon, ListRow } from '@pinfold/ui';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLocationSubtitle } from '../hooks/useLocationSubtitle';
+import { LocationThumbnail } from './LocationThumbnail';
+
+interface LocationRowProps {
+  location: Location;
+  /** Replaces the address. */
+  subtitle?: string;
+  /** Defined only while the list is in selection mode, where the row is a checkbox. */
+  isSelected?: boolean;
+  onPress: (locationId: string) => void;
+  onLongPress?: (locationId: string) => void;
+}
+
+export const LocationRow = memo(function LocationRow({
+  location,
+  subtitle,
+  isSelected,
+  onPress,
+  onLongPress,
+}: LocationRowProps): ReactElement {
+  const defaultSubtitle = useLocationSubtitle(location);
+
+  return (
+    <ListRow
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      isChecked={isSelected}
+      title={location.name}
+      subtitle={subtitle ?? defaultSubtitle}
+      maxLineCount={1}
+      leading={
+        <>
+          {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
+          <LocationThumbnail location={location} />
+        </>
+      }
+      trailing={
+        location.isFavorite && (
+          <View role="img" aria-label="Favourite">
+            <Icon glyph={Heart} size={18} color="favorite" isFilled />
+          </View>
+        )
+      }
+      onPress={() => onPress(location.id)}
+      onLongPress={onLongPress && (() => onLongPress(location.id))}
+    />
+  );
+});

@@ -1,0 +1,95 @@
+import type { Location } from '@pinfold/domain';
+import { useDisplayCategory } from '@pinfold/features/catalog';
+import {
+  CategoryBadge,
+  createThemedStyles,
+  radii,
+  spacing,
+  Text,
+  useCollapsedTitle,
+  useScreenLayout,
+} from '@pinfold/ui';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContactCard } from '../components/ContactCard';
+import { HiddenCategoryNotice } from '../components/HiddenCategoryNotice';
+import { useShowMap } from '../navigation/useShowMap';
+import { PendingSyncLabel } from '../sync-status/PendingSyncLabel';
+import { DeleteLocationButton } from './DeleteLocationButton';
+import { DetailActions } from './DetailActions';
+import { DetailBar } from './DetailBar';
+import { DetailHeader } from './DetailHeader';
+
+const HEADER_HEIGHTS = { phone: 232, tablet: 420 };
+
+export function LocationDetail({ location }: { location: Location }): ReactElement {
+  const styles = useStyles();
+  const { gutter, isTablet } = useScreenLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const category = useDisplayCategory(location.categoryId);
+  const showMap = useShowMap();
+  const headerHeight = isTablet ? HEADER_HEIGHTS.tablet : HEADER_HEIGHTS.phone;
+  const { collapsedTitle, handleScroll } = useCollapsedTitle(
+    location.name,
+    headerHeight - 3 * radii.sheet,
+  );
+
+  return (
+    <View style={styles.screen}>
+      <DetailBar locationId={location.id} title={collapsedTitle} />
+      <ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        <DetailHeader location={location} category={category} height={top + headerHeight} />
+        <View
+          style={[
+            styles.content,
+            { paddingHorizontal: gutter, paddingBottom: bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.summary}>
+            <View style={styles.badges}>
+              <CategoryBadge category={category} />
+              <PendingSyncLabel location={location} />
+            </View>
+            <Text role="heading" variant="title" selectable>
+              {location.name}
+            </Text>
+            {location.address !== null && (
+              <Text variant="caption" color="textSecondary" selectable>
+                {location.address}
+              </Text>
+            )}
+          </View>
+          <DetailActions location={location} />
+          <HiddenCategoryNotice category={category} />
+          {location.infoText !== null && <Text selectable>{location.infoText}</Text>}
+          <ContactCard
+            location={location}
+            onShowOnMap={() => showMap({ kind: 'location', locationId: location.id })}
+          />
+          <DeleteLocationButton location={location} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    gap: 14,
+    marginTop: -radii.sheet,
+    paddingTop: 18,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  summary: { gap: spacing.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+}));

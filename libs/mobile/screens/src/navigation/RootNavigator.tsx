@@ -1,0 +1,57 @@
+import { useColors } from '@pinfold/ui';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { AccountScreen } from '../account/AccountScreen';
+import { AddressSearchScreen } from '../address-search/AddressSearchScreen';
+import { CategoryEditorScreen } from '../category-editor/CategoryEditorScreen';
+import { CategoryLocationsScreen } from '../category-locations/CategoryLocationsScreen';
+import { CoordinateEntryScreen } from '../coordinate-entry/CoordinateEntryScreen';
+import { CoverViewerScreen } from '../cover-viewer/CoverViewerScreen';
+import { ImportScreen } from '../import/ImportScreen';
+import { LocationDetailScreen } from '../location-detail/LocationDetailScreen';
+import { LocationEditorScreen } from '../location-editor/LocationEditorScreen';
+import { PinPlacementScreen } from '../pin-placement/PinPlacementScreen';
+import { PrivacyScreen } from '../privacy/PrivacyScreen';
+import { SearchScreen } from '../search/SearchScreen';
+import { SignInCodeScreen } from '../sign-in/SignInCodeScreen';
+import { SignInScreen } from '../sign-in/SignInScreen';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  // Editors are pushed too: on iOS a modal presentation would cover the snackbar.
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
+        <Stack.Screen name="CoordinateEntry" component={CoordinateEntryScreen} />
+        <Stack.Screen name="PinPlacement" component={PinPlacementScreen} />
+        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
+        <Stack.Screen name="LocationDetail" component={LocationDetailScreen} />
+        <Stack.Screen
+          name="CoverViewer"
+          component={CoverViewerScreen}
+          options={{ animation: 'fade' }}
+        />
+        <Stack.Screen name="CategoryLocations" component={CategoryLocationsScreen} />
+        <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

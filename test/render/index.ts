@@ -1,0 +1,3 @@
+export * from './fakeViews';
+export * from './renderApp';
+export * from './steps';

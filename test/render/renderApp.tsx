@@ -1,0 +1,55 @@
+import { createApiClient } from '@pinfold/api-client';
+import {
+  openCatalog,
+  selectCategories,
+  selectLocations,
+  type CatalogChange,
+} from '@pinfold/features/catalog';
+import { openSettings, type SettingsValues } from '@pinfold/features/settings';
+import { App } from '@pinfold/screens';
+import { renderAsync, userEvent } from '@testing-library/react-native';
+import { storeRecords } from '../builders';
+import { createFakeServices, createMemoryKeyValueStore, type FakeServices } from '../fakes';
+import { FakeImageDropTarget, FakeMapMarker, FakeMapView } from './fakeViews';
+
+export interface RenderAppOptions extends CatalogChange {
+  services?: FakeServices;
+  settings?: Partial<SettingsValues>;
+}
+
+const FAKE_VIEWS = {
+  MapView: FakeMapView,
+  MapMarker: FakeMapMarker,
+  ImageDropTarget: FakeImageDropTarget,
+};
+
+/** What a restart would find in the device's storage. */
+function readStorage({ keyValueStore }: FakeServices) {
+  const storage = createMemoryKeyValueStore(keyValueStore.values);
+  const state = openCatalog(storage).store.getState();
+  return {
+    locations: selectLocations(state),
+    categories: selectCategories(state),
+    photos: [...state.photos.values()],
+    settings: openSettings(storage).store.getState(),
+  };
+}
+
+/** Starts the whole app on an in-memory device that holds the given records and settings. */
+export async function renderApp({
+  services = createFakeServices(),
+  settings,
+  ...records
+}: RenderAppOptions = {}) {
+  if (Object.keys(records).length > 0) {
+    storeRecords(services, records);
+  }
+  if (settings) {
+    openSettings(services.keyValueStore).updateValues(settings);
+  }
+  const apiClient = createApiClient({ baseUrl: 'https://api.pinfold.example' });
+
+  await renderAsync(<App services={{ ...services, ...FAKE_VIEWS }} apiClient={apiClient} />);
+
+  return { services, user: userEvent.setup(), readStorage: () => readStorage(services) };
+}
