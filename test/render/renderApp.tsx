@@ -1,4 +1,3 @@
-import { createApiClient } from '@pinfold/api-client';
 import {
   openCatalog,
   selectCategories,
@@ -9,11 +8,13 @@ import { openSettings, type SettingsValues } from '@pinfold/features/settings';
 import { App } from '@pinfold/screens';
 import { renderAsync, userEvent } from '@testing-library/react-native';
 import { storeRecords } from '../builders';
+import { createFakeApi, type FakeApi } from '../fake-api';
 import { createFakeServices, createMemoryKeyValueStore, type FakeServices } from '../fakes';
 import { FakeImageDropTarget, FakeMapMarker, FakeMapView } from './fakeViews';
 
 export interface RenderAppOptions extends CatalogChange {
   services?: FakeServices;
+  api?: FakeApi;
   settings?: Partial<SettingsValues>;
 }
 
@@ -38,6 +39,7 @@ function readStorage({ keyValueStore }: FakeServices) {
 /** Starts the whole app on an in-memory device that holds the given records and settings. */
 export async function renderApp({
   services = createFakeServices(),
+  api = createFakeApi({ network: services.network }),
   settings,
   ...records
 }: RenderAppOptions = {}) {
@@ -47,9 +49,8 @@ export async function renderApp({
   if (settings) {
     openSettings(services.keyValueStore).updateValues(settings);
   }
-  const apiClient = createApiClient({ baseUrl: 'https://api.pinfold.example' });
 
-  await renderAsync(<App services={{ ...services, ...FAKE_VIEWS }} apiClient={apiClient} />);
+  await renderAsync(<App services={{ ...services, ...FAKE_VIEWS }} apiClient={api.client} />);
 
-  return { services, user: userEvent.setup(), readStorage: () => readStorage(services) };
+  return { services, api, user: userEvent.setup(), readStorage: () => readStorage(services) };
 }

@@ -1,0 +1,4 @@
+export * from './fakeApi';
+export * from './fakeServer';
+export type { FakeRequest, FakeResponse } from './messages';
+export { buildErrorResponse } from './messages';
