@@ -1,0 +1,42 @@
+import { cleanSingleLineText, removeInvisibleCharacters } from '../text';
+
+/** Longer text is rejected unread. It leaves room for a long link inside a message. */
+export const MAX_INPUT_LENGTH = 10_000;
+/** No pair of coordinates outside a link is longer. */
+export const MAX_NOTATION_LENGTH = 160;
+
+const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E]/g;
+
+/** Applied in order, to upper-case text. */
+const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
+  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/[、،]/g, ', '],
+  [/[º˚⁰]|DEG(?:REES?)?/g, '°'],
+  [/[′‘’´`ʹʼ]|MIN(?:UTES?)?/g, "'"],
+  [/[″“”„˝ʺ]|''|SEC(?:ONDS?)?/g, '"'],
+  // 41D24M13S: only after D and M does S mean seconds rather than south.
+  [/(\d)D ?(\d+)M ?([\d.,]+)S(?= ?[NSEW])/g, `$1°$2'$3"`],
+  [/(\d)D(?= ?[\d.,]+')/g, '$1°'],
+  [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
+  [/["']?LAT(?:ITUDE)?["'.]? ?[:=]? ?/g, 'LAT '],
+  [/["']?(?:LON(?:G(?:ITUDE)?)?|LNG)["'.]? ?[:=]? ?/g, 'LON '],
+  [/(LAT|LON) ["']([^"']*)["']/g, '$1 $2'],
+  // A caption for the whole pair, such as "GPS coordinates:" or "Lat/Long".
+  [/^(?:(?:GPS|GEO|COORD(?:INATE)?S|LOCATION|POSITION|LAT [/,&]? ?LON) ?[:=]? ?)+/, ''],
+  [/[ .,;]+$/, ''],
+  [/^[([{<"'] ?(.*?) ?[)\]}>"']$/, '$1'],
+];
+
+export function cleanInput(text: string): string {
+  return cleanSingleLineText(removeInvisibleCharacters(text));
+}
+
+/** Rewrites clean input with one spelling for each symbol (° ' " -), hemisphere and label. */
+export function normalizeNotation(text: string): string {
+  // NFKC on the whole text would turn º into o, and a superscript into a digit.
+  const asciiText = text.replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'));
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    asciiText.toUpperCase(),
+  );
+}
