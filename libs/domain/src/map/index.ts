@@ -1,1 +1,5 @@
-export {};
+export * from './cameraFitting';
+export * from './clusterExpansion';
+export * from './clusters';
+export * from './mapMarkers';
+export * from './viewport';

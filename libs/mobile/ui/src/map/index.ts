@@ -1,1 +1,3 @@
+export * from './ClusterRing';
 export * from './Pin';
+export * from './PositionDot';

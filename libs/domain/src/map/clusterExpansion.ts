@@ -1,0 +1,25 @@
+import type { Coordinates, MapCamera } from '../geometry';
+import { getBounds } from './bounds';
+import { centerCamera, fitCamera, type MapFrame } from './cameraFitting';
+import { CLUSTER_RADIUS, getIndexZoom } from './clusters';
+import { getZoomForLength } from './projection';
+
+const BLOCK_ZOOM = 17;
+/** The deepest zoom that every map provider reaches. */
+const MAX_ZOOM = 19;
+
+/** The camera at which a cluster's `positions` come apart; null if they are on the same spot. */
+export function getExpansionCamera(
+  positions: readonly Coordinates[],
+  currentZoom: number,
+  frame: MapFrame,
+): MapCamera | null {
+  const { center, width, height } = getBounds(positions);
+  const separationZoom = Math.ceil(getZoomForLength(Math.max(width, height), CLUSTER_RADIUS));
+  const zoom = Math.max(
+    fitCamera(positions, frame, BLOCK_ZOOM).zoom,
+    separationZoom,
+    getIndexZoom(currentZoom) + 1,
+  );
+  return zoom > MAX_ZOOM ? null : centerCamera(center, zoom, frame);
+}

@@ -1,0 +1,57 @@
+import { removeInvisibleCharacters } from '../text';
+
+const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
+
+// Accents, Hebrew and Arabic vowel points and variation selectors. The marks of Indic scripts, Thai
+// and kana are absent on purpose: they spell different words.
+const OPTIONAL_MARKS =
+  '\\u0300-\\u036F\\u0591-\\u05BD\\u05BF-\\u05C7\\u0640\\u064B-\\u065F\\u0670\\uFE00-\\uFE0F';
+const APOSTROPHES = "'`‘’‛′ʹʻʼʾʿ׳";
+const KATAKANA = /[ァ-ヶ]/;
+const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+
+/** Lowercase letters that Unicode does not decompose, and what people type for them. */
+const REPLACEMENT_BY_LETTER: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ŧ: 't',
+  ŋ: 'n',
+  ə: 'e',
+  ı: 'i',
+  ς: 'σ',
+  // Persian keyboards have their own code points for the Arabic letters yeh and kaf.
+  '\u06CC': '\u064A',
+  '\u06A9': '\u0643',
+};
+
+const FOLDED_CHARACTERS = new RegExp(
+  `[${OPTIONAL_MARKS}${APOSTROPHES}${Object.keys(REPLACEMENT_BY_LETTER).join('')}ァ-ヶ]`,
+  'g',
+);
+
+function foldCharacter(character: string): string {
+  return KATAKANA.test(character)
+    ? String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET)
+    : (REPLACEMENT_BY_LETTER[character] ?? '');
+}
+
+/** The form in which search compares text: without case, accents, apostrophes or width. */
+export function foldSearchText(text: string): string {
+  // On Android, Hermes calls into Java for `normalize`.
+  if (PLAIN_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  // NFKD would turn an acute accent that was typed as an apostrophe into a space.
+  return removeInvisibleCharacters(text)
+    .replaceAll('´', '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(FOLDED_CHARACTERS, foldCharacter);
+}
