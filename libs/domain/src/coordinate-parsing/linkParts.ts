@@ -1,3 +1,5 @@
+import { decodePercentEscapes } from '../urls/decodePercentEscapes';
+
 /** The percent-decoded parts of a link. */
 export interface LinkParts {
   /** Everything before the query, with the scheme and the host. */
@@ -7,13 +9,7 @@ export interface LinkParts {
 }
 
 function decodeComponent(component: string): string {
-  const text = component.replaceAll('+', ' ');
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    // A stray % in a name must not hide the position beside it.
-    return text;
-  }
+  return decodePercentEscapes(component.replaceAll('+', ' '));
 }
 
 function parseParameter(parameter: string): [name: string, value: string] {

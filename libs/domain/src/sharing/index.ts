@@ -1,1 +1,4 @@
-export {};
+export * from './importLink';
+export * from './recommendationMail';
+export * from './shareMail';
+export * from './sharePayload';
