@@ -1,0 +1,81 @@
+import {
+  canReuseIndexArea,
+  clusterLocations,
+  getIndexArea,
+  getRingSegments,
+  memoizeByIdentity,
+  selectMarkerClusters,
+  UNCATEGORIZED,
+  type Location,
+  type MapCamera,
+  type MapSize,
+  type MarkerCluster,
+} from '@pinfold/domain';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { ClusterMarker, LocationMarker } from './markers';
+import type { MapCatalog } from './useMapCatalog';
+import { useStableCallback } from './useStableCallback';
+
+interface LocationMarkersProps extends MapSize {
+  catalog: MapCatalog;
+  camera: MapCamera;
+  selectedLocation: Location | undefined;
+  onClusterPress: (cluster: MarkerCluster) => void;
+}
+
+/** The pins and clusters in and near the view. */
+export const LocationMarkers = memo(function LocationMarkers({
+  catalog: { visibleLocations, categoriesById },
+  camera,
+  width,
+  height,
+  selectedLocation,
+  onClusterPress,
+}: LocationMarkersProps): ReactElement[] {
+  const viewport = { ...camera, width, height };
+  const [lastArea, setLastArea] = useState(() => getIndexArea(viewport));
+  const area = canReuseIndexArea(lastArea, viewport) ? lastArea : getIndexArea(viewport);
+  if (area !== lastArea) {
+    setLastArea(area);
+  }
+
+  const clusters = useMemo(
+    () => clusterLocations(visibleLocations, area),
+    [visibleLocations, area],
+  );
+  const getSegments = useMemo(
+    () =>
+      memoizeByIdentity((members: readonly Location[]) => getRingSegments(members, categoriesById)),
+    [categoriesById],
+  );
+  const markerClusters = selectMarkerClusters(clusters, viewport, selectedLocation);
+
+  const handlePress = useStableCallback((markerId: string) => {
+    const cluster = markerClusters.find(({ locations }) => locations[0].id === markerId);
+    if (cluster) {
+      onClusterPress(cluster);
+    }
+  });
+
+  return markerClusters.map(({ coordinates, locations }) => {
+    const [location] = locations;
+    return locations.length === 1 ? (
+      <LocationMarker
+        key={location.id}
+        location={location}
+        category={categoriesById.get(location.categoryId) ?? UNCATEGORIZED}
+        isSelected={location === selectedLocation}
+        onPress={handlePress}
+      />
+    ) : (
+      <ClusterMarker
+        key={location.id}
+        markerId={location.id}
+        coordinates={coordinates}
+        count={locations.length}
+        segments={getSegments(locations)}
+        onPress={handlePress}
+      />
+    );
+  });
+});

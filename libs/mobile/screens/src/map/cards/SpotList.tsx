@@ -1,0 +1,43 @@
+import { formatCount, sortByName, type Location } from '@pinfold/domain';
+import { spacing, Text, useAnnouncement } from '@pinfold/ui';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { LocationRow } from '../../components/LocationRow';
+import { cardStyles } from './cardStyles';
+import { CloseButton } from './CloseButton';
+
+interface SpotListProps {
+  locations: readonly Location[];
+  onLocationPress: (locationId: string) => void;
+  onClose: () => void;
+}
+
+/** The locations of a cluster that no zoom separates. */
+export function SpotList({ locations, onLocationPress, onClose }: SpotListProps): ReactElement {
+  const sortedLocations = useMemo(() => sortByName(locations), [locations]);
+  const title = `${formatCount(locations.length, 'place')} here`;
+  useAnnouncement(title);
+
+  return (
+    <>
+      <View style={[cardStyles.content, cardStyles.summary, styles.header]}>
+        <Text role="heading" variant="heading" style={cardStyles.text}>
+          {title}
+        </Text>
+        <CloseButton onPress={onClose} />
+      </View>
+      <FlatList
+        data={sortedLocations}
+        renderItem={({ item }) => <LocationRow location={item} onPress={onLocationPress} />}
+        alwaysBounceVertical={false}
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
+  // Three and a half rows, so that a longer list shows that it scrolls.
+  list: { maxHeight: 259, marginBottom: spacing.sm },
+});

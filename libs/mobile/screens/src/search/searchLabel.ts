@@ -1,0 +1,1 @@
+export const SEARCH_LABEL = 'Search places or addresses';
