@@ -44,7 +44,9 @@ const payloadSchema = z.object({
   homepage: optionalTextSchema.pipe(homepageSchema.catch(null)),
   phone: optionalTextSchema.pipe(phoneSchema.catch(null)),
   email: optionalTextSchema.pipe(emailSchema.catch(null)),
-  categoryName: optionalTextSchema.pipe(categoryNameSchema.nullable().catch(null)),
+  categoryName: optionalTextSchema.transform(
+    (name) => categoryNameSchema.safeParse(name).data ?? null,
+  ),
 });
 
 const newerPayloadSchema = z.object({ version: z.int().gt(PAYLOAD_VERSION) });

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@pinfold/domain';
+import { WORLD_CAMERA, type Coordinates } from '@pinfold/domain';
 import { useDisplayCategory } from '@pinfold/features/catalog';
 import { useSetting } from '@pinfold/features/settings';
 import { createThemedStyles, radii, shadows, spacing, Text } from '@pinfold/ui';
@@ -14,7 +14,7 @@ interface CoordinatePreviewProps {
 export function CoordinatePreview({ coordinates }: CoordinatePreviewProps): ReactElement {
   const styles = useStyles();
   const category = useDisplayCategory(useSetting('defaultCategoryId'));
-  const homeCamera = useSetting('mapCamera') ?? { center: { latitude: 30, longitude: 0 }, zoom: 1 };
+  const homeCamera = useSetting('mapCamera') ?? WORLD_CAMERA;
   const [lastCoordinates, setLastCoordinates] = useState(coordinates);
 
   if (coordinates !== null && coordinates !== lastCoordinates) {

@@ -1,7 +1,48 @@
-import type { Location } from '@pinfold/domain';
-import type { SheetVisibility } from '@pinfold/ui';
-import type { FC } from 'react';
+import {
+  formatCount,
+  formatInteger,
+  MAX_MAIL_LOCATION_COUNT,
+  type Location,
+} from '@pinfold/domain';
+import { Button, IconTile, Sheet, type SheetVisibility } from '@pinfold/ui';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import type { ReactElement } from 'react';
+import { SharePreview } from './SharePreview';
+import { useComposeMail } from './useComposeMail';
 
-export const ShareSheet: FC<
-  SheetVisibility & { locations: readonly Location[]; onShared?: () => void }
-> = () => null;
+interface ShareSheetProps extends SheetVisibility {
+  locations: readonly Location[];
+  /** Called once the mail has been handed to the composer. */
+  onShared?: () => void;
+}
+
+export function ShareSheet({ locations, onShared, ...visibility }: ShareSheetProps): ReactElement {
+  const composeMail = useComposeMail();
+
+  if (locations.length > MAX_MAIL_LOCATION_COUNT) {
+    return (
+      <Sheet
+        title="Too many places for one e-mail"
+        description={`One e-mail holds up to ${MAX_MAIL_LOCATION_COUNT} places, and you selected ${formatInteger(locations.length)}. Send them in smaller groups.`}
+        illustration={<IconTile glyph={MailWarning} size={52} tone="warning" />}
+        {...visibility}
+      >
+        {(closeSheet) => <Button label="Change selection" onPress={closeSheet} />}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={`Share ${locations.length === 1 ? 'this place' : formatCount(locations.length, 'place')}`}
+      description="Your friend doesn’t need the app to read it."
+      {...visibility}
+    >
+      {(closeSheet) => (
+        <SharePreview
+          locations={locations}
+          onConfirm={(draft) => closeSheet(() => composeMail(draft, onShared))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './importLocation';
+export * from './prepareShare';
