@@ -1,0 +1,70 @@
+import { formatCount } from '@pinfold/domain';
+import { useDisplayCategory } from '@pinfold/features/catalog';
+import { CategoryTile, createThemedStyles, RowContent, Switch, type Action } from '@pinfold/ui';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+// React Native's Pressable also fires at the end of a swipe.
+import { Pressable } from 'react-native-gesture-handler';
+import { useSetVisibility } from '../hooks/useSetVisibility';
+import { useAppNavigation } from '../navigation/routes';
+import { getAccessibilityActionProps } from './accessibilityActions';
+
+interface CategoryRowProps {
+  categoryId: string | null;
+  locationCount: number;
+  /** Offered to screen readers in place of the swipe. */
+  actions?: readonly Action[];
+  isSwiped?: boolean;
+}
+
+export function CategoryRow({
+  categoryId,
+  locationCount,
+  actions = [],
+  isSwiped,
+}: CategoryRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const category = useDisplayCategory(categoryId);
+  const setVisibility = useSetVisibility();
+  const [isPressed, setIsPressed] = useState(false);
+  const countText = formatCount(locationCount, 'place');
+
+  function handleSwitchChange(isVisibleOnMap: boolean): void {
+    // A swipe that starts on the switch ends as a press on it.
+    if (!isSwiped) {
+      setVisibility([category], isVisibleOnMap);
+    }
+  }
+
+  // The switch is beside the button: screen readers cannot reach a control nested in another.
+  return (
+    <View style={[styles.row, isPressed && !isSwiped && styles.pressed]}>
+      <Pressable
+        accessibilityRole="button"
+        onPress={() => navigation.navigate('CategoryLocations', { categoryId })}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={styles.button}
+        {...getAccessibilityActionProps(actions)}
+      >
+        <RowContent
+          title={category.name}
+          subtitle={category.isVisibleOnMap ? countText : `${countText} · hidden on map`}
+          leading={<CategoryTile category={category} />}
+        />
+      </Pressable>
+      <Switch
+        label={`Show ${category.name} on the map`}
+        isOn={category.isVisibleOnMap}
+        onChange={handleSwitchChange}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', paddingRight: 14, backgroundColor: colors.surface },
+  button: { flex: 1 },
+  pressed: { backgroundColor: colors.surfaceMuted },
+}));
