@@ -1,1 +1,5 @@
+export * from './addressFields';
 export * from './foldSearchText';
+export * from './noteExcerpt';
+export * from './searchEntries';
+export * from './searchLocations';

@@ -12,9 +12,9 @@ import {
   type MarkerCluster,
 } from '@pinfold/domain';
 import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { ClusterMarker, LocationMarker } from './markers';
 import type { MapCatalog } from './useMapCatalog';
-import { useStableCallback } from './useStableCallback';
 
 interface LocationMarkersProps extends MapSize {
   catalog: MapCatalog;

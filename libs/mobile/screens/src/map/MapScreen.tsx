@@ -11,6 +11,7 @@ import { LocationMarkers } from './LocationMarkers';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
 import { DraftMarker, PositionMarker } from './markers';
+import { SidePanel } from './SidePanel';
 import { useDraftPin } from './useDraftPin';
 import { useFirstFit } from './useFirstFit';
 import { useMapActions } from './useMapActions';
@@ -74,6 +75,11 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
 
   return (
     <View style={styles.screen}>
+      {isTablet && (
+        <SidePanel bottomInset={snackbarInset} onTargetSelect={showTarget}>
+          {card}
+        </SidePanel>
+      )}
       <View onLayout={layout.onMapLayout} style={styles.map}>
         <MapView
           isInteractive
@@ -106,7 +112,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
             onLayout={layout.onHeaderLayout}
           />
           <MapControls onPositionFound={handlePositionFound} />
-          {(!isTablet || card) && card}
+          {!isTablet && card}
         </View>
       </View>
     </View>

@@ -9,12 +9,12 @@ import {
   type MarkerCluster,
 } from '@pinfold/domain';
 import { useEffect } from 'react';
+import { useStableCallback } from '../hooks/useStableCallback';
 import type { MapTarget } from '../navigation/routes';
 import type { CameraControl } from './useMapCamera';
 import type { MapCatalog } from './useMapCatalog';
 import type { MapLayout } from './useMapLayout';
 import type { MapSelection } from './useMapSelection';
-import { useStableCallback } from './useStableCallback';
 
 interface MapActions {
   showTarget: (target: MapTarget) => void;

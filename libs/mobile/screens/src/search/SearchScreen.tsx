@@ -1,10 +1,21 @@
-import { Screen, TopBar } from '@pinfold/ui';
-import type { ReactElement } from 'react';
+import { KeyboardPadding, Screen, useScreenLayout } from '@pinfold/ui';
+import { useState, type ReactElement } from 'react';
+import { useShowMap } from '../navigation/useShowMap';
+import { SearchBar } from './SearchBar';
+import { SEARCH_LABEL } from './searchLabel';
+import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactElement {
+  const [query, setQuery] = useState('');
+  const { gutter } = useScreenLayout();
+  const showMap = useShowMap();
+
   return (
     <Screen>
-      <TopBar title="Search" />
+      <SearchBar autoFocus label={SEARCH_LABEL} query={query} onQueryChange={setQuery} />
+      <KeyboardPadding>
+        <SearchResults query={query.trim()} gutter={gutter} onTargetSelect={showMap} />
+      </KeyboardPadding>
     </Screen>
   );
 }

@@ -1,0 +1,110 @@
+import { hasStatus, isNetworkError, type AddressResult } from '@pinfold/api-client';
+import { cleanSingleLineText, countCodePoints, MAX_LENGTHS } from '@pinfold/domain';
+import { useFeatures, useNetworkState } from '@pinfold/features/app';
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 350;
+
+export type AddressSearchError = 'offline' | 'rateLimited' | 'unavailable' | 'tooLong';
+
+/** Each attempt is its own object, so that an answer counts only for the attempt that asked. */
+interface Attempt {
+  query: string;
+  delayMs: number;
+}
+
+interface Answer {
+  attempt: Attempt;
+  results: readonly AddressResult[];
+  error: AddressSearchError | null;
+}
+
+export type AddressSearchState =
+  | { status: 'idle' }
+  | { status: 'failed'; error: AddressSearchError }
+  /** While loading, `results` are those of the previous query. */
+  | { status: 'loading' | 'loaded'; results: readonly AddressResult[] };
+
+interface AddressSearch {
+  text: string;
+  state: AddressSearchState;
+  changeText: (text: string) => void;
+  searchNow: () => void;
+}
+
+function classifyError(error: unknown): AddressSearchError {
+  if (isNetworkError(error)) {
+    return 'offline';
+  }
+  return hasStatus(error, 429) ? 'rateLimited' : 'unavailable';
+}
+
+/** The state of a query that is not sent; null for one that is. */
+function getLocalState(query: string, isOnline: boolean): AddressSearchState | null {
+  if (!isOnline) {
+    return { status: 'failed', error: 'offline' };
+  }
+  if (countCodePoints(query) > MAX_LENGTHS.address) {
+    return { status: 'failed', error: 'tooLong' };
+  }
+  return query === '' ? { status: 'idle' } : null;
+}
+
+function getRequestState(attempt: Attempt, answer: Answer | null): AddressSearchState {
+  if (answer?.attempt !== attempt) {
+    return { status: 'loading', results: answer?.results ?? [] };
+  }
+  return answer.error
+    ? { status: 'failed', error: answer.error }
+    : { status: 'loaded', results: answer.results };
+}
+
+/** Searches at once for `initialText`, after a pause in typing, and when the connection returns. */
+export function useAddressSearch(initialText: string): AddressSearch {
+  const { geocoder } = useFeatures().apiClient;
+  const { isOnline } = useNetworkState();
+  const [text, setText] = useState(initialText);
+  const [attempt, setAttempt] = useState({ query: cleanSingleLineText(initialText), delayMs: 0 });
+  const [answer, setAnswer] = useState<Answer | null>(null);
+  const localState = getLocalState(attempt.query, isOnline);
+  const canSend = localState === null;
+
+  useEffect(() => {
+    if (!canSend) {
+      setAnswer(null);
+      return undefined;
+    }
+    const controller = new AbortController();
+
+    async function sendQuery(): Promise<void> {
+      const outcome = await geocoder.searchAddresses(attempt.query, controller.signal).then(
+        (results) => ({ results, error: null }),
+        (error: unknown) => ({ results: [], error: classifyError(error) }),
+      );
+      if (!controller.signal.aborted) {
+        setAnswer({ attempt, ...outcome });
+      }
+    }
+
+    const timer = setTimeout(() => void sendQuery(), attempt.delayMs);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [geocoder, attempt, canSend]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    const query = cleanSingleLineText(nextText);
+    if (query !== attempt.query) {
+      setAttempt({ query, delayMs: DEBOUNCE_DELAY_MS });
+    }
+  }
+
+  return {
+    text,
+    state: localState ?? getRequestState(attempt, answer),
+    changeText,
+    searchNow: () => setAttempt({ query: attempt.query, delayMs: 0 }),
+  };
+}
