@@ -1,4 +1,4 @@
-import { clamp } from '@pinfold/domain';
+import { clamp } from 'react-native-reanimated';
 
 const EDGE_ZONE_HEIGHT = 72;
 const MAX_SCROLL_POINTS_PER_MS = 0.9;

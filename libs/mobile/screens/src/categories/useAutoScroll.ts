@@ -1,6 +1,6 @@
-import { clamp } from '@pinfold/domain';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { getAutoScrollVelocity } from './dragGeometry';
 
 export interface AutoScrollProps extends ScrollViewProps {
@@ -22,7 +22,8 @@ export function useAutoScroll(
     onFrame((contentY) => {
       const { offset, viewportHeight, contentHeight } = metrics.current;
       const velocity = getAutoScrollVelocity(contentY - offset, viewportHeight);
-      const nextOffset = clamp(offset + velocity * elapsedMs, 0, contentHeight - viewportHeight);
+      const maxOffset = Math.max(0, contentHeight - viewportHeight);
+      const nextOffset = clamp(offset + velocity * elapsedMs, 0, maxOffset);
       if (nextOffset !== offset) {
         metrics.current.offset = nextOffset;
         scrollView.current?.scrollTo({ y: nextOffset, animated: false });

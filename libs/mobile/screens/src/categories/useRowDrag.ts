@@ -1,7 +1,6 @@
-import { clamp } from '@pinfold/domain';
 import { useServices } from '@pinfold/services';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useAutoScroll, type AutoScrollProps } from './useAutoScroll';
 
 /** The dragged row, and the index that it takes if it is dropped now. */
