@@ -1,0 +1,28 @@
+import { memoizeByIdentity, type Category, type Location, type Photo } from '@pinfold/domain';
+import type { CatalogState } from '../catalog';
+import type { CatalogRecord } from './syncActivity';
+
+function listUnsyncedRecords<Stored extends CatalogRecord>(
+  records: ReadonlyMap<string, Stored>,
+): readonly Stored[] {
+  return [...records.values()].filter(({ syncState }) => syncState !== 'synced');
+}
+
+export const listUnsyncedLocations = memoizeByIdentity(listUnsyncedRecords<Location>);
+export const listUnsyncedCategories = memoizeByIdentity(listUnsyncedRecords<Category>);
+export const listUnsyncedPhotos = memoizeByIdentity(listUnsyncedRecords<Photo>);
+
+export const countRemoteOnlyPhotos = memoizeByIdentity(
+  (photos: CatalogState['photos']) =>
+    [...photos.values()].filter(({ localUri }) => localUri === null).length,
+);
+
+export function hasUnsyncedRecords({ locations, categories }: CatalogState): boolean {
+  return listUnsyncedCategories(categories).length + listUnsyncedLocations(locations).length > 0;
+}
+
+export function hasRecordChanges(state: CatalogState, previousState: CatalogState): boolean {
+  return (
+    state.locations !== previousState.locations || state.categories !== previousState.categories
+  );
+}
