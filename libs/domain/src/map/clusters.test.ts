@@ -1,0 +1,55 @@
+import { buildLocation } from '@pinfold/test/builders';
+import { canReuseIndexArea, clusterLocations, getIndexArea } from './clusters';
+import { panCamera } from './viewport';
+
+const VIEWPORT = { center: { latitude: 0, longitude: 0 }, zoom: 10, width: 390, height: 760 };
+
+function clusterLongitudes(longitudes, viewportChanges = {}) {
+  const locations = longitudes.map((longitude) => buildLocation({ latitude: 0, longitude }));
+  return clusterLocations(locations, getIndexArea({ ...VIEWPORT, ...viewportChanges }));
+}
+
+function getSizes(clusters) {
+  return clusters.map(({ locations }) => locations.length);
+}
+
+describe('clusterLocations', () => {
+  it('joins locations whose pins would overlap', () => {
+    expect(getSizes(clusterLongitudes([0, 0.01, 0.2]))).toEqual([2, 1]);
+  });
+
+  it('separates the same locations at a deeper zoom', () => {
+    expect(getSizes(clusterLongitudes([0, 0.01], { zoom: 14 }))).toEqual([1, 1]);
+  });
+
+  it('omits locations outside the area', () => {
+    expect(clusterLongitudes([90])).toEqual([]);
+  });
+
+  it('joins locations across the antimeridian', () => {
+    const clusters = clusterLongitudes([179.99, -179.97], {
+      center: { latitude: 0, longitude: 179.9 },
+    });
+
+    expect(getSizes(clusters)).toEqual([2]);
+    expect(clusters[0].coordinates.longitude).toBeCloseTo(-179.99);
+  });
+
+  it('keeps a location beyond the range of the projection', () => {
+    const area = getIndexArea({ ...VIEWPORT, center: { latitude: -80, longitude: 0 }, zoom: 3 });
+
+    expect(clusterLocations([buildLocation({ latitude: -90 })], area)).toHaveLength(1);
+  });
+});
+
+describe('canReuseIndexArea', () => {
+  it.each([
+    ['a pan of one screen', panCamera(VIEWPORT, { x: 390, y: 760 }), true],
+    ['a fractional zoom', { zoom: 10.9 }, true],
+    ['a rounding error in the zoom', { zoom: 9.9999 }, true],
+    ['a pan of two screens', panCamera(VIEWPORT, { x: 780, y: 0 }), false],
+    ['the next integer zoom', { zoom: 11 }, false],
+  ])('after %s', (_change, changes, canReuse) => {
+    expect(canReuseIndexArea(getIndexArea(VIEWPORT), { ...VIEWPORT, ...changes })).toBe(canReuse);
+  });
+});
