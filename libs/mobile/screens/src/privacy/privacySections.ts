@@ -59,7 +59,7 @@ export const PRIVACY_SECTIONS: { title: string; topics: PrivacyTopic[] }[] = [
         glyph: Search,
         title: 'Address search',
         description:
-          'What you type in address search, or the pin when you tap Find address, goes through Pinfold’s server to an address service, without your account or IP address. The server logs that your IP address made a request, but not what it asked. Searching your own places stays on this device.',
+          'What you type in address search, or the pin when you tap Find address, goes through Pinfold’s server to an address service, without your account or IP address. Pinfold keeps no record of it. Searching your own places stays on this device.',
       },
       {
         glyph: Navigation,
