@@ -424,6 +424,19 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: '`service_unavailable`: PostgreSQL is unavailable.'
+  /import:
+    get:
+      operationId: getImportPage
+      summary: The landing page of an import link, whose payload is in the URL fragment
+      tags:
+      - import
+      responses:
+        '200':
+          content:
+            text/html:
+              schema:
+                type: string
+          description: ''
   /locations/{id}:
     put:
       operationId: putLocation
