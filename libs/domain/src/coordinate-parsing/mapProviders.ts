@@ -27,7 +27,7 @@ function listGeoUriCandidates({ path, parameters }: LinkParts): Candidates {
 }
 
 function listGoogleCandidates(link: LinkParts): Candidates {
-  const routeStops = /\/maps\/dir\/(.*?)\/*(?:\/@|\/data=|$)/.exec(link.path)?.[1]?.split('/');
+  const routeStops = /\/maps\/dir\/(.*?)(?:\/@|\/data=|\/?$)/.exec(link.path)?.[1]?.split('/');
   const destinations = getParameters(link, ['destination', 'daddr']);
   // The viewport of a route lies between its ends, so only the destination counts.
   if (routeStops || destinations.length > 0) {

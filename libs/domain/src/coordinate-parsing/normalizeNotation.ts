@@ -1,4 +1,5 @@
 import { cleanSingleLineText, removeInvisibleCharacters } from '../text';
+import { convertArabicDigits } from '../text/convertArabicDigits';
 
 /** Longer text is rejected unread. It leaves room for a long link inside a message. */
 export const MAX_INPUT_LENGTH = 10_000;
@@ -10,7 +11,9 @@ const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E]/g;
 /** Applied in order, to upper-case text. */
 const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
   [/[\u2010-\u2015\u2212]/g, '-'],
-  [/[、،]/g, ', '],
+  // The ideographic and Arabic commas, and the Arabic decimal separator.
+  [/[\u3001\u060C]/g, ', '],
+  [/\u066B/g, '.'],
   [/[º˚⁰]|DEG(?:REES?)?/g, '°'],
   [/[′‘’´`ʹʼ]|MIN(?:UTES?)?/g, "'"],
   [/[″“”„˝ʺ]|''|SEC(?:ONDS?)?/g, '"'],
@@ -37,6 +40,6 @@ export function normalizeNotation(text: string): string {
   const asciiText = text.replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'));
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    asciiText.toUpperCase(),
+    convertArabicDigits(asciiText).toUpperCase(),
   );
 }

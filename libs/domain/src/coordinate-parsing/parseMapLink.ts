@@ -5,7 +5,7 @@ import { parsePlainPair } from './parsePlainPair';
 import { createFailure, type CoordinatePairResult } from './parseResult';
 
 // A typed link may have a space after the comma of its pair.
-const WORD_SEPARATOR = / (?![-\d])|(?<!,) /;
+const SPACE_INSIDE_PAIR = /([=:]-?[\d.]+,) (?=[-\d])/g;
 const LINK_PREFIX = /^(?:.*?https?:\/\/|[([<"'“‘]*)(?:www\.)?/i;
 const TRAILING_PUNCTUATION = /[.,;:!?)\]>"'”’]{1,4}$/;
 // As in "loc:1.5,2.5", "Name@1.5,2.5" and "1.5,2.5(Name)".
@@ -36,7 +36,8 @@ function parseWord(word: string): CoordinatePairResult | null {
 
 /** Parses the map link anywhere in clean `input`. Returns null if there is none. */
 export function parseMapLink(input: string): CoordinatePairResult | null {
-  const results = input.split(WORD_SEPARATOR).flatMap((word) => parseWord(word) ?? []);
+  const words = input.replace(SPACE_INSIDE_PAIR, '$1').split(' ');
+  const results = words.flatMap((word) => parseWord(word) ?? []);
   // Mail programs repeat a link after its text, so only links that disagree are an error.
   const distinctResults = new Set(results.map((result) => JSON.stringify(result)));
   return distinctResults.size > 1 ? createFailure('multipleLinks') : (results[0] ?? null);

@@ -25,8 +25,8 @@
     <circle cx="12" cy="12" r="10" />
     <path d="M22 12h-4M6 12H2M12 6V2M12 22v-4" />
   </symbol>
-  <symbol id="link-off-icon" viewBox="0 0 24 24">
-    <path d="M9 17H7A5 5 0 0 1 7 7M15 7h2a5 5 0 0 1 4 8M8 12h4M2 2l20 20" />
+  <symbol id="link-broken-icon" viewBox="0 0 24 24">
+    <path d="m11 6 1.5-1.5a5 5 0 0 1 8.415 3.51A5 5 0 0 1 19.5 11.5L18 13M13 18l-1.5 1.5a5 5 0 0 1-8.415-3.51A5 5 0 0 1 4.5 12.5L6 11M17 20v2M2 7h2M20 17h2M7 2v2" />
   </symbol>
   <symbol id="grid-icon" viewBox="0 0 24 24">
     <rect x="3" y="3" width="7" height="7" rx="1" />

@@ -26,7 +26,7 @@
       {% include "sharing/location.html" %}
 
       <section id="unreadable" class="message" hidden>
-        <svg class="icon tile warning" aria-hidden="true"><use href="#link-off-icon" /></svg>
+        <svg class="icon tile warning" aria-hidden="true"><use href="#link-broken-icon" /></svg>
         <h1>This link can't be read</h1>
         <p id="unreadable-reason" class="secondary"></p>
       </section>
