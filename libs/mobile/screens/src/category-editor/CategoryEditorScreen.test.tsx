@@ -1,0 +1,157 @@
+import { buildCategory } from '@pinfold/test/builders';
+import { openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
+import { CATEGORY_ICONS } from '@pinfold/ui';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+async function openNewCategory(options = {}) {
+  const app = await renderApp(options);
+  await openTab('Categories');
+  await pressButton('New category');
+  return app;
+}
+
+async function openStoredCategory(overrides = {}) {
+  const app = await renderApp({ categories: [buildCategory({ name: 'Cafés', ...overrides })] });
+  await openTab('Categories');
+  await pressButton(/Cafés/);
+  await pressButton('Edit');
+  return app;
+}
+
+async function enterText(label: string, text: string) {
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+async function selectOption(label: string) {
+  await userEvent.press(screen.getByLabelText(label));
+}
+
+describe('a new category', () => {
+  it('is stored with the selected icon and color', async () => {
+    const { readStorage } = await openNewCategory();
+    await enterText('Name', ' High up ');
+    await selectOption('Green');
+    await enterText('Search icons', 'mountain');
+    await selectOption('Mountain');
+
+    await pressButton('Save');
+
+    expect(readStorage().categories).toMatchObject([
+      { name: 'High up', iconKey: 'mountain', colorHex: '#2E9447' },
+    ]);
+  });
+
+  it('starts with the least-used color', async () => {
+    await openNewCategory({ categories: [buildCategory({ colorHex: '#D93A3A' })] });
+
+    expect(screen.getByLabelText('Teal')).toBeChecked();
+  });
+
+  it('previews the icon that its name suggests', async () => {
+    await openNewCategory();
+
+    await enterText('Name', 'Best pizza in town');
+
+    expect(screen.getByRole('img', { name: 'Pin preview: Pizza, Red' })).toBeOnTheScreen();
+  });
+
+  it('keeps a selected icon when the name changes', async () => {
+    await openNewCategory();
+    await selectOption('Camping');
+
+    await enterText('Name', 'Pizza');
+
+    expect(screen.getByRole('img', { name: /Camping/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['', 'Give the category a name'],
+    [' CAFE\u0301S ', 'You already have a category with this name'],
+    ['uncategorised', '“Uncategorised” is kept for places without a category'],
+    ['x'.repeat(41), 'Use at most 40 characters. This has 41.'],
+  ])('rejects the name %j with an inline error', async (name, expectedMessage) => {
+    const { readStorage } = await openNewCategory({
+      categories: [buildCategory({ name: 'Cafés' })],
+    });
+    await enterText('Name', name);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(readStorage().categories).toHaveLength(1);
+  });
+
+  it('reports a failed write and keeps the draft', async () => {
+    const { services } = await openNewCategory();
+    await enterText('Name', 'Parks');
+    services.keyValueStore.failWritesAfter(0);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Parks');
+  });
+
+  it('asks before discarding a draft', async () => {
+    await openNewCategory();
+    await enterText('Name', 'Parks');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Discard this category?')).toBeOnTheScreen();
+  });
+
+  it('closes without a question when nothing changed', async () => {
+    await openNewCategory();
+
+    await pressButton('Cancel');
+
+    expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the icon grid', () => {
+  it('mounts only the rows near the viewport', async () => {
+    await openNewCategory();
+
+    expect(screen.getAllByRole('radio').length).toBeLessThan(CATEGORY_ICONS.length / 2);
+  });
+
+  it('explains a search without results', async () => {
+    await openNewCategory();
+
+    await enterText('Search icons', 'qqq');
+
+    expect(screen.getByText(/No icon matches “qqq”/)).toBeOnTheScreen();
+  });
+});
+
+describe('a stored category', () => {
+  it('accepts its own name in another case', async () => {
+    const { readStorage } = await openStoredCategory();
+    await enterText('Name', 'CAFÉS');
+
+    await pressButton('Save');
+
+    expect(readStorage().categories[0].name).toBe('CAFÉS');
+  });
+
+  it('keeps an unknown iconKey and colorHex when it is renamed', async () => {
+    const style = { iconKey: 'from-a-later-release', colorHex: '#123456' };
+    const { readStorage } = await openStoredCategory(style);
+    await enterText('Name', 'Pizza');
+
+    await pressButton('Save');
+
+    expect(readStorage().categories).toMatchObject([{ name: 'Pizza', ...style }]);
+  });
+
+  it('returns to the Categories tab when it is deleted', async () => {
+    await openStoredCategory();
+
+    await pressButton('Delete category');
+    await pressInSheet('Delete category');
+
+    expect(screen.getByRole('button', { name: 'Create a category' })).toBeOnTheScreen();
+  });
+});
