@@ -1,0 +1,3 @@
+import type { Scene } from '../support';
+
+export const scenes: Scene[] = [];
