@@ -6,7 +6,7 @@ import { getZoomForLength } from './projection';
 
 const BLOCK_ZOOM = 17;
 /** The deepest zoom that every map provider reaches. */
-const MAX_ZOOM = 19;
+export const MAX_ZOOM = 19;
 
 /** The camera at which a cluster's `positions` come apart; null if they are on the same spot. */
 export function getExpansionCamera(

@@ -1,5 +1,6 @@
 export * from './cameraFitting';
 export * from './clusterExpansion';
 export * from './clusters';
+export * from './mapCatalog';
 export * from './mapMarkers';
 export * from './viewport';

@@ -1,6 +1,7 @@
-import { compareStrings, type LocationsByCategory } from '../lists';
-import { UNCATEGORIZED, type DisplayCategory, type Location } from '../model';
+import { compareStrings } from '../lists';
+import { UNCATEGORIZED, type Location } from '../model';
 import { CLUSTER_RADIUS, type Cluster } from './clusters';
+import type { MapCatalog } from './mapCatalog';
 import { getDistanceOutside, type Viewport } from './viewport';
 
 const MAX_MARKER_COUNT = 100;
@@ -13,18 +14,6 @@ export interface MarkerCluster extends Cluster {
 export interface RingSegment {
   colorHex: string;
   count: number;
-}
-
-export type CategoriesById = ReadonlyMap<string | null, DisplayCategory>;
-
-export function listVisibleLocations(
-  locationsByCategory: LocationsByCategory,
-  categories: readonly DisplayCategory[],
-): Location[] {
-  const groups = categories
-    .filter(({ isVisibleOnMap }) => isVisibleOnMap)
-    .map(({ id }) => locationsByCategory.get(id) ?? []);
-  return new Array<Location>().concat(...groups);
 }
 
 /** Keeps every cluster on screen, and the nearest others so that a pan starts with pins in place. */
@@ -64,7 +53,7 @@ export function selectMarkerClusters(
 /** Counts `locations` by their categories' colors, most frequent first. */
 export function getRingSegments(
   locations: readonly Location[],
-  categoriesById: CategoriesById,
+  categoriesById: MapCatalog['categoriesById'],
 ): RingSegment[] {
   const countByColor = new Map<string, number>();
   for (const { categoryId } of locations) {

@@ -8,13 +8,13 @@ import {
   UNCATEGORIZED,
   type Location,
   type MapCamera,
+  type MapCatalog,
   type MapSize,
   type MarkerCluster,
 } from '@pinfold/domain';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { ClusterMarker, LocationMarker } from './markers';
-import type { MapCatalog } from './useMapCatalog';
 
 interface LocationMarkersProps extends MapSize {
   catalog: MapCatalog;

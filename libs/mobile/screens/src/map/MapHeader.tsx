@@ -1,4 +1,4 @@
-import type { DisplayCategory } from '@pinfold/domain';
+import type { DisplayCategory, MapCatalog } from '@pinfold/domain';
 import { radii, shadows, spacing, useScreenLayout } from '@pinfold/ui';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -10,7 +10,6 @@ import { useSetVisibility } from '../hooks/useSetVisibility';
 import { CategoryChips } from './CategoryChips';
 import { MapHint } from './MapHint';
 import { SearchButton } from './SearchButton';
-import type { MapCatalog } from './useMapCatalog';
 
 interface MapMessageProps {
   catalog: MapCatalog;

@@ -1,7 +1,12 @@
-import { fitCamera, getDistanceOutside, type Location, type MapFrame } from '@pinfold/domain';
+import {
+  fitCamera,
+  getDistanceOutside,
+  type Location,
+  type MapCatalog,
+  type MapFrame,
+} from '@pinfold/domain';
 import { useEffect, useRef } from 'react';
 import type { CameraControl } from './useMapCamera';
-import type { MapCatalog } from './useMapCatalog';
 
 /** Fits the map when an empty catalog gets its first locations, as from a sync. */
 export function useFirstFit(

@@ -5,6 +5,7 @@ import {
   revealPosition,
   STREET_ZOOM,
   type Coordinates,
+  type MapCatalog,
   type MapFrame,
   type MarkerCluster,
 } from '@pinfold/domain';
@@ -12,7 +13,6 @@ import { useEffect } from 'react';
 import { useStableCallback } from '../hooks/useStableCallback';
 import type { MapTarget } from '../navigation/routes';
 import type { CameraControl } from './useMapCamera';
-import type { MapCatalog } from './useMapCatalog';
 import type { MapLayout } from './useMapLayout';
 import type { MapSelection } from './useMapSelection';
 

@@ -1,9 +1,14 @@
-import { fitCamera, MIN_ZOOM, type MapCamera, type MapFrame } from '@pinfold/domain';
+import {
+  fitCamera,
+  MIN_ZOOM,
+  type MapCamera,
+  type MapCatalog,
+  type MapFrame,
+} from '@pinfold/domain';
 import { useFeatures } from '@pinfold/features/app';
 import { tryWrite } from '@pinfold/features/storage';
 import type { MapViewHandle, MapViewProps } from '@pinfold/services';
 import { useRef, useState } from 'react';
-import type { MapCatalog } from './useMapCatalog';
 
 export interface CameraControl {
   /** Where the map rests, or where a `moveCamera` in progress will end. */

@@ -1,8 +1,12 @@
-import { UNCATEGORIZED, type DisplayCategory, type Location } from '@pinfold/domain';
+import {
+  UNCATEGORIZED,
+  type DisplayCategory,
+  type Location,
+  type MapCatalog,
+} from '@pinfold/domain';
 import type { PointOfInterest } from '@pinfold/services';
 import { useCallback, useMemo, useState } from 'react';
 import type { MapTarget } from '../navigation/routes';
-import type { MapCatalog } from './useMapCatalog';
 
 type Selection =
   | MapTarget
