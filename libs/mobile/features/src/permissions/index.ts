@@ -1,1 +1,2 @@
 export * from './createPermissionMonitor';
+export * from './useIsPermissionRefused';

@@ -1,10 +1,55 @@
-import { Screen, TopBar } from '@pinfold/ui';
-import type { ReactElement } from 'react';
+import { useFeatures } from '@pinfold/features/app';
+import { buildFormValues } from '@pinfold/features/capture';
+import { useDisplayCategory } from '@pinfold/features/catalog';
+import { useSetting } from '@pinfold/features/settings';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAppNavigation, type LocationDraft, type StackScreenProps } from '../navigation/routes';
+import { LocationEditor } from './LocationEditor';
 
-export function LocationEditorScreen(): ReactElement {
+export function LocationEditorScreen({
+  route: { params },
+}: StackScreenProps<'LocationEditor'>): ReactElement {
+  return 'draft' in params ? (
+    <NewLocationEditor draft={params.draft} />
+  ) : (
+    <StoredLocationEditor locationId={params.locationId} />
+  );
+}
+
+function NewLocationEditor({ draft }: { draft: LocationDraft }): ReactElement {
+  const defaultCategory = useDisplayCategory(useSetting('defaultCategoryId'));
+
   return (
-    <Screen>
-      <TopBar title="LocationEditor" />
-    </Screen>
+    <LocationEditor
+      baseLocation={null}
+      source={draft.source}
+      initialValues={buildFormValues({ categoryId: defaultCategory.id, ...draft })}
+      initialCover={draft.cover}
+    />
+  );
+}
+
+function StoredLocationEditor({ locationId }: { locationId: string }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { catalog } = useFeatures();
+  // Read once: Save compares with this record to tell the user's edits from those that sync made.
+  const [baseLocation] = useState(() => catalog.store.getState().locations.get(locationId));
+
+  // Sync can purge the location between the tap on Edit and this render. Detail explains that.
+  useEffect(() => {
+    if (baseLocation === undefined) {
+      navigation.goBack();
+    }
+  }, [baseLocation, navigation]);
+
+  if (baseLocation === undefined) {
+    return null;
+  }
+  return (
+    <LocationEditor
+      baseLocation={baseLocation}
+      source={baseLocation.source}
+      initialValues={buildFormValues(baseLocation)}
+    />
   );
 }

@@ -4,6 +4,10 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { POSITION_ERROR_TEXTS } from './positionErrors';
 
+export function PositionErrorTile(): ReactElement {
+  return <IconTile glyph={LocateOff} size={56} tone="warning" />;
+}
+
 interface PositionErrorSheetProps extends SheetVisibility {
   errorCode: PositionErrorCode | undefined;
 }
@@ -19,7 +23,7 @@ export function PositionErrorSheet({
   }
   return (
     <Sheet
-      illustration={<IconTile glyph={LocateOff} size={56} tone="warning" />}
+      illustration={<PositionErrorTile />}
       {...POSITION_ERROR_TEXTS[errorCode]}
       {...visibility}
     >

@@ -1,0 +1,95 @@
+import { useFeatures } from '@pinfold/features/app';
+import { useIsPermissionRefused } from '@pinfold/features/permissions';
+import {
+  IconTile,
+  ListRow,
+  RowContent,
+  spacing,
+  TextButton,
+  useAnnouncement,
+  useColors,
+  type Glyph,
+} from '@pinfold/ui';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { REFUSAL_TEXTS, type ImagePermissionName } from '../permissions/permissionTexts';
+
+interface AddMenuRowProps {
+  glyph: Glyph;
+  title: string;
+  subtitle: string;
+  /** Given while this way of adding is at work; it replaces `subtitle`. */
+  progressLabel?: string;
+  onPress: () => void;
+}
+
+export function AddMenuRow({ glyph, progressLabel, ...rowProps }: AddMenuRowProps): ReactElement {
+  return progressLabel === undefined ? (
+    <ListRow isFlush leading={<IconTile glyph={glyph} />} {...rowProps} />
+  ) : (
+    <ProgressRow glyph={glyph} title={rowProps.title} label={progressLabel} />
+  );
+}
+
+interface ProgressRowProps extends Pick<AddMenuRowProps, 'glyph' | 'title'> {
+  label: string;
+}
+
+function ProgressRow({ glyph, title, label }: ProgressRowProps): ReactElement {
+  const colors = useColors();
+  useAnnouncement(label);
+
+  return (
+    <View accessible role="progressbar" aria-label={label}>
+      <RowContent
+        isFlush
+        title={title}
+        subtitle={label}
+        leading={<IconTile glyph={glyph} />}
+        trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+      />
+    </View>
+  );
+}
+
+interface PermissionRowProps extends AddMenuRowProps {
+  permissionName: ImagePermissionName;
+}
+
+/** An `AddMenuRow` that is disabled, with the reason, while its permission is refused. */
+export function PermissionRow({ permissionName, ...rowProps }: PermissionRowProps): ReactElement {
+  const { permissionMonitor } = useFeatures();
+  const isRefused = useIsPermissionRefused(permissionName);
+
+  if (!isRefused) {
+    return <AddMenuRow {...rowProps} />;
+  }
+  return (
+    <View style={styles.refusedRow}>
+      <Pressable role="button" disabled style={styles.refusedOption}>
+        <RowContent
+          isFlush
+          title={rowProps.title}
+          titleColor="textSecondary"
+          subtitle={REFUSAL_TEXTS[permissionName]}
+          leading={
+            <View style={styles.refusedTile}>
+              <IconTile glyph={rowProps.glyph} />
+            </View>
+          }
+        />
+      </Pressable>
+      <TextButton
+        label="Open Settings"
+        isSmall
+        onPress={() => void permissionMonitor.openSystemSettings(permissionName)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  refusedRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  refusedOption: { flex: 1 },
+  refusedTile: { opacity: 0.4 },
+});

@@ -1,0 +1,89 @@
+import type { CoverDraft, CoverDraftState } from '@pinfold/features/capture';
+import { useIsPermissionRefused } from '@pinfold/features/permissions';
+import { useServices } from '@pinfold/services';
+import { Button, createThemedStyles, radii, spacing, Text, useScreenLayout } from '@pinfold/ui';
+import Camera from 'lucide-react-native/icons/camera';
+import ImageGlyph from 'lucide-react-native/icons/image';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { RefusalNotice } from '../../permissions/RefusalNotice';
+import { DropOverlay, ProgressOverlay } from './CoverOverlays';
+import { CoverPreview } from './CoverPreview';
+import { ImageErrorNotice } from './ImageErrorNotice';
+
+interface CoverFieldProps {
+  draft: CoverDraft;
+  state: CoverDraftState;
+  storedPhotoId: string | null;
+}
+
+export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): ReactElement {
+  const styles = useStyles();
+  const { ImageDropTarget } = useServices();
+  const { isTablet } = useScreenLayout();
+  const isLibraryRefused = useIsPermissionRefused('photoLibrary');
+  const isCameraRefused = useIsPermissionRefused('camera');
+  const [isHovering, setIsHovering] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      <Text variant="captionStrong">Cover photo</Text>
+      <ImageDropTarget
+        onImageDrop={draft.dropImage}
+        onDropError={draft.reportDropError}
+        onHoverChange={setIsHovering}
+      >
+        <View style={styles.dropArea}>
+          <CoverPreview
+            draftCover={state.cover}
+            storedPhotoId={storedPhotoId}
+            onRemove={draft.removeCover}
+          />
+          <View style={styles.buttons}>
+            <Button
+              label="Choose"
+              glyph={ImageGlyph}
+              variant="tonal"
+              isDisabled={isLibraryRefused || state.isImporting}
+              onPress={draft.pickImage}
+              style={styles.button}
+            />
+            <Button
+              label="Take photo"
+              glyph={Camera}
+              variant="tonal"
+              isDisabled={isCameraRefused || state.isImporting}
+              onPress={draft.takePhoto}
+              style={styles.button}
+            />
+          </View>
+          {isTablet && (
+            <Text variant="caption" color="textSecondary" style={styles.hint}>
+              or drag an image here from another app
+            </Text>
+          )}
+          {state.isImporting && <ProgressOverlay />}
+          {isHovering && <DropOverlay />}
+        </View>
+      </ImageDropTarget>
+      {state.errorCode && <ImageErrorNotice errorCode={state.errorCode} />}
+      {isLibraryRefused && <RefusalNotice permissionName="photoLibrary" />}
+      {isCameraRefused && <RefusalNotice permissionName="camera" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  dropArea: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
+  hint: { textAlign: 'center' },
+}));

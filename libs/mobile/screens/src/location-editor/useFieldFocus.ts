@@ -1,0 +1,60 @@
+import { spacing } from '@pinfold/ui';
+import { createRef, useState, type RefObject } from 'react';
+import type { ScrollView, TextInput, View } from 'react-native';
+
+/** In the order in which the editor shows them. */
+export const TEXT_FIELD_NAMES = [
+  'name',
+  'address',
+  'infoText',
+  'homepage',
+  'phone',
+  'email',
+] as const;
+
+export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
+
+// Leaves room for the label above an input.
+const SCROLL_MARGIN = 2 * spacing.xxl;
+
+export interface FieldFocus {
+  scrollViewRef: RefObject<ScrollView | null>;
+  /** For the view that holds all of the scroll view's content. */
+  contentRef: RefObject<View | null>;
+  registerInput: (name: TextFieldName, input: TextInput | null) => void;
+  scrollToView: (view: Pick<View, 'measureLayout'> | null) => void;
+  /** Also scrolls to the field, which focus alone does not do for one that is already focused. */
+  focusField: (name: TextFieldName) => void;
+}
+
+function createFieldFocus(): FieldFocus {
+  const scrollViewRef = createRef<ScrollView>();
+  const contentRef = createRef<View>();
+  const inputs = new Map<TextFieldName, TextInput | null>();
+
+  function scrollToView(view: Pick<View, 'measureLayout'> | null): void {
+    if (contentRef.current !== null) {
+      view?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN) }),
+      );
+    }
+  }
+
+  function focusField(name: TextFieldName): void {
+    const input = inputs.get(name) ?? null;
+    input?.focus();
+    scrollToView(input);
+  }
+
+  return {
+    scrollViewRef,
+    contentRef,
+    registerInput: (name, input) => void inputs.set(name, input),
+    scrollToView,
+    focusField,
+  };
+}
+
+export function useFieldFocus(): FieldFocus {
+  return useState(createFieldFocus)[0];
+}
