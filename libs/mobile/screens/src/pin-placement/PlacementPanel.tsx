@@ -1,0 +1,58 @@
+import type { CoverFile } from '@pinfold/domain';
+import {
+  Button,
+  createThemedStyles,
+  IconTile,
+  radii,
+  RowContent,
+  spacing,
+  useScreenLayout,
+} from '@pinfold/ui';
+import Move from 'lucide-react-native/icons/move';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DraftCoverImage } from '../location-editor/cover/DraftCoverImage';
+
+const TILE_SIZE = 52;
+
+interface PlacementPanelProps {
+  cover: CoverFile | null;
+  onConfirm: () => void;
+}
+
+export function PlacementPanel({ cover, onConfirm }: PlacementPanelProps): ReactElement {
+  const styles = useStyles();
+  const { gutter } = useScreenLayout();
+  const { bottom } = useSafeAreaInsets();
+  const padding = { paddingHorizontal: gutter, paddingBottom: Math.max(bottom, spacing.lg) };
+
+  return (
+    <View style={[styles.panel, padding]}>
+      <RowContent
+        isFlush
+        title={cover ? 'Where was it taken?' : 'Where is the place?'}
+        subtitle="Move the map, or tap the spot."
+        leading={
+          cover ? (
+            <DraftCoverImage cover={cover} style={styles.cover} />
+          ) : (
+            <IconTile glyph={Move} size={TILE_SIZE} />
+          )
+        }
+      />
+      <Button label="Use this spot" onPress={onConfirm} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  cover: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.field },
+}));

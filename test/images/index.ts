@@ -1,0 +1,2 @@
+export * from './exif';
+export * from './imageFiles';
