@@ -1,1 +1,2 @@
+export * from './imageLimits';
 export * from './readPhotoCoordinates';

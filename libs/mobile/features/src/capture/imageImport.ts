@@ -1,8 +1,18 @@
-import { readPhotoCoordinates, type Coordinates, type CoverFile } from '@pinfold/domain';
-import type { ImagePicker, TemporaryImage } from '@pinfold/services';
+import {
+  MAX_IMAGE_BYTE_SIZE,
+  readPhotoCoordinates,
+  type Coordinates,
+  type CoverFile,
+} from '@pinfold/domain';
+import type { ImagePicker, PermissionName, TemporaryImage } from '@pinfold/services';
 import type { CaptureDependencies } from './CaptureDependencies';
 
-const MAX_IMAGE_BYTE_SIZE = 50 * 1024 * 1024;
+const PERMISSION_BY_PICKER_METHOD: Record<keyof ImagePicker, PermissionName | null> = {
+  // The system's picker needs no permission; reading a photo's position does.
+  pickImage: null,
+  pickOriginalImage: 'photoLibrary',
+  takePhoto: 'camera',
+};
 
 export type ImageErrorCode = 'tooLarge' | 'unreadable' | 'cameraUnavailable';
 
@@ -39,8 +49,8 @@ export async function importPickedImage(
   pickerMethod: keyof ImagePicker,
 ): Promise<ImageImport> {
   const { services, permissionMonitor } = dependencies;
-  const isCamera = pickerMethod === 'takePhoto';
-  if (!(await permissionMonitor.requestPermission(isCamera ? 'camera' : 'photoLibrary'))) {
+  const permissionName = PERMISSION_BY_PICKER_METHOD[pickerMethod];
+  if (permissionName !== null && !(await permissionMonitor.requestPermission(permissionName))) {
     return { status: 'canceled' };
   }
   try {
@@ -48,7 +58,8 @@ export async function importPickedImage(
     const hasMetadata = pickerMethod === 'pickOriginalImage';
     return image ? await importImage(dependencies, image, { hasMetadata }) : { status: 'canceled' };
   } catch {
-    return { status: 'failed', errorCode: isCamera ? 'cameraUnavailable' : 'unreadable' };
+    const errorCode = pickerMethod === 'takePhoto' ? 'cameraUnavailable' : 'unreadable';
+    return { status: 'failed', errorCode };
   }
 }
 

@@ -1,2 +1,2 @@
 export * from './createPermissionMonitor';
-export * from './useIsPermissionRefused';
+export * from './usePermissionRefusal';

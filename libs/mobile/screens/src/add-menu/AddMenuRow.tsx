@@ -1,5 +1,4 @@
-import { useFeatures } from '@pinfold/features/app';
-import { useIsPermissionRefused } from '@pinfold/features/permissions';
+import { usePermissionRefusal } from '@pinfold/features/permissions';
 import {
   IconTile,
   ListRow,
@@ -58,8 +57,7 @@ interface PermissionRowProps extends AddMenuRowProps {
 
 /** An `AddMenuRow` that is disabled, with the reason, while its permission is refused. */
 export function PermissionRow({ permissionName, ...rowProps }: PermissionRowProps): ReactElement {
-  const { permissionMonitor } = useFeatures();
-  const isRefused = useIsPermissionRefused(permissionName);
+  const { isRefused, openSystemSettings } = usePermissionRefusal(permissionName);
 
   if (!isRefused) {
     return <AddMenuRow {...rowProps} />;
@@ -79,11 +77,7 @@ export function PermissionRow({ permissionName, ...rowProps }: PermissionRowProp
           }
         />
       </Pressable>
-      <TextButton
-        label="Open Settings"
-        isSmall
-        onPress={() => void permissionMonitor.openSystemSettings(permissionName)}
-      />
+      <TextButton label="Open Settings" isSmall onPress={openSystemSettings} />
     </View>
   );
 }

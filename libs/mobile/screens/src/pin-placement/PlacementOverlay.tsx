@@ -37,7 +37,7 @@ export function PlacementOverlay({ coordinates, onChange }: PlacementOverlayProp
       </View>
       <View style={styles.locateButton}>
         <IconButton
-          label="Locate me"
+          label="Show my position"
           glyph={LocateFixed}
           variant="floating"
           isDisabled={isLocating}

@@ -1,12 +1,21 @@
 import type { CoverDraft, CoverDraftState } from '@pinfold/features/capture';
-import { useIsPermissionRefused } from '@pinfold/features/permissions';
+import { usePermissionRefusal } from '@pinfold/features/permissions';
 import { useServices } from '@pinfold/services';
-import { Button, createThemedStyles, radii, spacing, Text, useScreenLayout } from '@pinfold/ui';
+import {
+  Button,
+  createThemedStyles,
+  Notice,
+  radii,
+  spacing,
+  Text,
+  useScreenLayout,
+} from '@pinfold/ui';
 import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageGlyph from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { RefusalNotice } from '../../permissions/RefusalNotice';
+import { REFUSAL_TEXTS } from '../../permissions/permissionTexts';
 import { DropOverlay, ProgressOverlay } from './CoverOverlays';
 import { CoverPreview } from './CoverPreview';
 import { ImageErrorNotice } from './ImageErrorNotice';
@@ -21,8 +30,7 @@ export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): Re
   const styles = useStyles();
   const { ImageDropTarget } = useServices();
   const { isTablet } = useScreenLayout();
-  const isLibraryRefused = useIsPermissionRefused('photoLibrary');
-  const isCameraRefused = useIsPermissionRefused('camera');
+  const cameraPermission = usePermissionRefusal('camera');
   const [isHovering, setIsHovering] = useState(false);
 
   return (
@@ -44,7 +52,7 @@ export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): Re
               label="Choose"
               glyph={ImageGlyph}
               variant="tonal"
-              isDisabled={isLibraryRefused || state.isImporting}
+              isDisabled={state.isImporting}
               onPress={draft.pickImage}
               style={styles.button}
             />
@@ -52,7 +60,7 @@ export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): Re
               label="Take photo"
               glyph={Camera}
               variant="tonal"
-              isDisabled={isCameraRefused || state.isImporting}
+              isDisabled={cameraPermission.isRefused || state.isImporting}
               onPress={draft.takePhoto}
               style={styles.button}
             />
@@ -67,8 +75,14 @@ export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): Re
         </View>
       </ImageDropTarget>
       {state.errorCode && <ImageErrorNotice errorCode={state.errorCode} />}
-      {isLibraryRefused && <RefusalNotice permissionName="photoLibrary" />}
-      {isCameraRefused && <RefusalNotice permissionName="camera" />}
+      {cameraPermission.isRefused && (
+        <Notice
+          tone="warning"
+          glyph={CameraOff}
+          title={REFUSAL_TEXTS.camera}
+          action={{ label: 'Open Settings', onPress: cameraPermission.openSystemSettings }}
+        />
+      )}
     </View>
   );
 }
