@@ -1,3 +1,85 @@
-import type { FC } from 'react';
+import { useAccountState } from '@pinfold/features/account';
+import { useFeatures } from '@pinfold/features/app';
+import { useCatalogState } from '@pinfold/features/catalog';
+import { useSyncOverview } from '@pinfold/features/sync';
+import { Card, IconTile, ListRow, RowContent, TextButton } from '@pinfold/ui';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/routes';
+import { describeWaitingChanges } from './describeSyncStatus';
+import { RejectionRow } from './RejectionRow';
+import { SyncStatusRow } from './SyncStatusRow';
 
-export const SyncCard: FC = () => null;
+const MAX_REJECTION_ROW_COUNT = 3;
+
+export function SyncCard(): ReactElement {
+  const accountState = useAccountState();
+
+  if (accountState.status === 'signedIn') {
+    return <SignedInCard email={accountState.session.email} />;
+  }
+  return (
+    <Card>
+      {accountState.status === 'signedOut' && <SignedOutRow />}
+      {accountState.status === 'unavailable' && <UnavailableRow />}
+      {accountState.status === 'loading' && (
+        <RowContent title="Checking your account…" leading={<IconTile glyph={Cloud} />} />
+      )}
+    </Card>
+  );
+}
+
+function SignedInCard({ email }: { email: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const overview = useSyncOverview();
+
+  return (
+    <Card>
+      <SyncStatusRow overview={overview} />
+      {overview.rejections.slice(0, MAX_REJECTION_ROW_COUNT).map((rejection) => (
+        <RejectionRow key={rejection.recordType + rejection.id} rejection={rejection} />
+      ))}
+      <ListRow
+        title="Account"
+        subtitle={email}
+        leading={<IconTile glyph={User} />}
+        onPress={() => navigation.navigate('Account')}
+      />
+    </Card>
+  );
+}
+
+function SignedOutRow(): ReactElement {
+  const navigation = useAppNavigation();
+  const { unsyncedCount } = useSyncOverview();
+  const hasSyncedBefore = useCatalogState(({ checkpoint }) => checkpoint.accountId !== null);
+
+  return (
+    <ListRow
+      title="Sync off – sign in to your cloud account"
+      subtitle={
+        hasSyncedBefore && unsyncedCount > 0
+          ? describeWaitingChanges(unsyncedCount)
+          : 'Your places are saved on this device'
+      }
+      leading={<IconTile glyph={CloudOff} />}
+      onPress={() => navigation.navigate('SignIn')}
+    />
+  );
+}
+
+function UnavailableRow(): ReactElement {
+  const { account } = useFeatures();
+
+  return (
+    <RowContent
+      title="Sync is paused"
+      subtitle="This device’s secure storage didn’t open. Your places are safe."
+      leading={<IconTile glyph={Lock} tone="warning" />}
+      trailing={<TextButton label="Try again" onPress={() => void account.loadSession()} />}
+    />
+  );
+}

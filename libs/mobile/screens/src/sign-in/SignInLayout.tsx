@@ -1,0 +1,50 @@
+import {
+  BackButton,
+  IconTile,
+  Screen,
+  ScreenScrollView,
+  spacing,
+  Text,
+  TopBar,
+  type Glyph,
+} from '@pinfold/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../navigation/routes';
+
+interface SignInLayoutProps {
+  glyph: Glyph;
+  title: string;
+  description: ReactNode;
+  children: ReactNode;
+}
+
+export function SignInLayout({
+  glyph,
+  title,
+  description,
+  children,
+}: SignInLayoutProps): ReactElement {
+  const navigation = useAppNavigation();
+
+  return (
+    <Screen>
+      <TopBar leading={<BackButton onPress={navigation.goBack} />} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <IconTile glyph={glyph} size={64} />
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{description}</Text>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: 20 },
+  heading: { gap: spacing.xs },
+});
