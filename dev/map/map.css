@@ -27,5 +27,5 @@ button.map-marker {
   pointer-events: none;
 }
 .map-credit.dark {
-  color: #9ba8a2;
+  color: #b0bcb6;
 }

@@ -50,9 +50,17 @@ function unwrapRing(ring: Position[]): Position[] {
     return [previousLongitude, latitude];
   });
   const isAroundSouthPole = Math.abs(previousLongitude - firstLongitude) > 180;
-  return isAroundSouthPole
-    ? [...positions, [previousLongitude, -90], [firstLongitude, -90]]
-    : positions;
+  if (isAroundSouthPole) {
+    return [...positions, [previousLongitude, -90], [firstLongitude, -90]];
+  }
+  const [middleLongitude = 0] = positions[Math.floor(positions.length / 2)] ?? [];
+  const offset = 360 * Math.round(middleLongitude / 360);
+  return positions.map(([longitude = 0, latitude = 0]) => [longitude - offset, latitude]);
+}
+
+/** GeoJSON needs the outer ring first, and Eurasia's comes after the Caspian Sea's. */
+function toPlanarRings(rings: Position[][]): Position[][] {
+  return rings.map(unwrapRing).sort((left, right) => right.length - left.length);
 }
 
 function readWorldLayers(): Record<'land' | 'lakes' | 'borders', TileLayer> {
@@ -64,7 +72,7 @@ function readWorldLayers(): Record<'land' | 'lakes' | 'borders', TileLayer> {
     >;
     return collection.features.map(({ geometry }) => {
       const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-      return createPolygons(polygons.map((rings) => rings.map(unwrapRing)));
+      return createPolygons(polygons.map(toPlanarRings));
     });
   }
 

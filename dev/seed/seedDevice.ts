@@ -13,6 +13,8 @@ import { drawCover, type CoverName } from './coverArt';
 import { buildDemoCatalog, type SeedCatalog } from './demoCatalog';
 import { generateCatalog } from './generateCatalog';
 
+const DEMO_CAMERA = { center: { latitude: 41.884, longitude: -87.63 }, zoom: 13.5 };
+
 export interface DeviceSetup extends SeedCatalog {
   settings?: Partial<SettingsValues>;
   permissions?: Partial<Record<PermissionName, PermissionStatus>>;
@@ -55,9 +57,9 @@ async function storeSetup(
   }
 }
 
-function buildSeedCatalog(seedName: string): SeedCatalog {
+function buildSeedSetup(seedName: string): DeviceSetup {
   if (seedName === 'demo') {
-    return buildDemoCatalog(Date.now());
+    return { ...buildDemoCatalog(Date.now()), settings: { mapCamera: DEMO_CAMERA } };
   }
   if (!/^\d{1,6}$/.test(seedName)) {
     throw new Error(`seed must be "demo" or a count below 1000000, got "${seedName}"`);
@@ -81,7 +83,7 @@ export async function seedDevice(
   }
 
   if (seedName) {
-    await storeOnce(seedName, () => buildSeedCatalog(seedName));
+    await storeOnce(seedName, () => buildSeedSetup(seedName));
   }
   if (setup) {
     await storeOnce('setup', () => setup);

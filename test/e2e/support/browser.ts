@@ -10,6 +10,23 @@ export const VIEWPORTS = {
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
+const DISABLED_FEATURES = [
+  // Chromium renders these parts of its own window for each context, at about the app's cost.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // This list replaces Playwright's, which has these.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -26,7 +43,12 @@ function findChromium() {
 export const BROWSER_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
   // The map needs WebGL. Everything else draws faster without an emulated GPU.
-  args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-gpu-rasterization'],
+  args: [
+    '--enable-unsafe-swiftshader',
+    '--disable-gpu-compositing',
+    '--disable-gpu-rasterization',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
 };
 
 export const CONTEXT_OPTIONS = {
