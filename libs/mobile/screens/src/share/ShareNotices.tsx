@@ -23,7 +23,7 @@ export function ShareNotices({ share }: { share: PreparedShare }): ReactElement 
           tone="warning"
           glyph={CloudDownload}
           title={`${formatCount(missingCoverIds.length, 'photo isn’t', 'photos aren’t')} on this device yet`}
-          detail="Wait for the download, or write now without it."
+          detail="Photos download while you’re online and signed in. Until then the e-mail leaves them out."
         />
       )}
       {shortenedInfoTextCount > 0 && (
