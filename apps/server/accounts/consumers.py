@@ -6,6 +6,7 @@ from typing import Any
 import orjson
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
 from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 
@@ -24,7 +25,7 @@ MAX_CONNECTION_SECONDS = 12 * 60 * 60
 
 class CloseCode(IntEnum):
     RECONNECT = 1012
-    REDIS_UNAVAILABLE = 1013
+    SERVICE_UNAVAILABLE = 1013
     UNAUTHORIZED = 4401
     AUTHENTICATION_TIMEOUT = 4408
 
@@ -46,9 +47,9 @@ class ChangesConsumer(AsyncWebsocketConsumer):
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except RedisError as error:
+        except (RedisError, OperationalError) as error:
             logger.warning("Closed a socket after %s", type(error).__name__)
-            await self.close(CloseCode.REDIS_UNAVAILABLE)
+            await self.close(CloseCode.SERVICE_UNAVAILABLE)
         finally:
             self.cancel_close_timer()
 

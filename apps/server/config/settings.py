@@ -65,25 +65,24 @@ MEDIA_ROOT: Path = (BASE_DIR / env.str("MEDIA_ROOT")).resolve()
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="pinfold")
 REDIS_TIMEOUT_SECONDS = 2
-
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": {
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
-    }
-}
+# Above its limit, 100 by default, redis-py raises an error instead of waiting.
+REDIS_MAX_CONNECTIONS = 2000
 
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            # channels_redis blocks on a read for 5 s, which equals redis-py's default timeout.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "max_connections": REDIS_MAX_CONNECTIONS,
+                    # redis-py's 5 s default expires during the layer's 5 s blocking read. With any
+                    # timeout it calls asyncio.wait_for, which on Python 3.11 can swallow the
+                    # cancellation of a closed socket. TCP keepalive detects a dead peer instead.
+                    "socket_timeout": None,
+                    "socket_keepalive": True,
+                }
+            ],
             "prefix": f"{REDIS_KEY_PREFIX}:channels",
             # All sockets of a process share one queue, and the default drops notice 101.
             "capacity": 10_000,
@@ -175,7 +174,9 @@ LOGGING = {
     "root": {"handlers": ["console"], "level": "INFO"},
     "loggers": {
         # The access log already lists each 4xx response.
-        "django.request": {"level": "ERROR"},
+        "django": {"level": "ERROR"},
+        # At DEBUG, Celery logs task arguments, which include an e-mail address.
+        "celery.pool": {"level": "INFO"},
         # At INFO, httpx logs each URL, and a geocoder URL holds the search text.
         "httpx": {"level": "WARNING"},
         "httpcore": {"level": "WARNING"},

@@ -1,6 +1,7 @@
 """Keeps locations, search text, codes, tokens and client addresses out of the logs."""
 
 import logging
+import re
 import traceback
 from typing import Any
 
@@ -22,13 +23,14 @@ def redact_access_record(record: logging.LogRecord) -> bool:
     """Remove the client address and the query string from a line of uvicorn's access log."""
     if isinstance(record.args, tuple) and str(record.msg).startswith('%s - "'):
         _, *request_fields = record.args
-        record.args = ("-", *map(remove_query_string, request_fields))
+        record.args = ("-", *map(truncate_url, request_fields))
     # Below INFO, uvicorn logs WebSocket frames, and the first one holds the token.
     return record.levelno >= logging.INFO
 
 
-def remove_query_string(value: object) -> object:
-    return value.partition("?")[0] if isinstance(value, str) else value
+def truncate_url(value: object) -> object:
+    # Some mail programs escape the # of an import link, which moves its payload into the path.
+    return re.split("[?%]", value)[0] if isinstance(value, str) else value
 
 
 def redact_uvicorn_logs() -> None:

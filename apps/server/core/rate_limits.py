@@ -1,13 +1,14 @@
 """Fixed-window rate limits in Redis. DRF's throttles are not atomic under parallel requests."""
 
 import ipaddress
-import time
 
 from django.conf import settings
-from django.core.cache import cache
+from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
+
+from core.redis import get_redis_client
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
@@ -15,13 +16,16 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 def enforce_rate_limit(scope: str, identity: str) -> None:
     """Count a request of `identity`, and raise Throttled above settings.RATE_LIMITS[scope]."""
     max_count, period_seconds = settings.RATE_LIMITS[scope]
-    window_index, elapsed_seconds = divmod(int(time.time()), period_seconds)
+    window_index, elapsed_seconds = divmod(int(timezone.now().timestamp()), period_seconds)
     # Redis holds no e-mail or IP address.
     digest = salted_hmac(scope, identity, algorithm="sha256").hexdigest()
-    key = f"rate:{scope}:{window_index}:{digest}"
+    key = f"{settings.REDIS_KEY_PREFIX}:rate:{scope}:{window_index}:{digest}"
 
-    cache.add(key, 0, timeout=2 * period_seconds)
-    if cache.incr(key) > max_count:
+    with get_redis_client().pipeline() as pipeline:
+        pipeline.incr(key)
+        pipeline.expire(key, period_seconds)
+        request_count, _ = pipeline.execute()
+    if request_count > max_count:
         raise Throttled(wait=period_seconds - elapsed_seconds)
 
 

@@ -36,8 +36,9 @@ def find_nearest_addresses(latitude: float, longitude: float) -> list[GeocodeRes
 def fetch_results(path: str, parameters: Mapping[str, str | float]) -> list[GeocodeResult]:
     if not settings.GEOCODER_URL:
         raise GeocoderUnavailableError("GEOCODER_URL is not set.")
+    url = settings.GEOCODER_URL.rstrip("/") + path
     try:
-        response = get_client().get(settings.GEOCODER_URL.rstrip("/") + path, params=parameters)
+        response = get_client().get(url, params=parameters, timeout=TIMEOUT_SECONDS)
         return convert_features(response.raise_for_status().json()["features"])
     except (httpx.HTTPError, ValueError, KeyError, TypeError, AttributeError) as error:
         # The message of the error can contain the URL, and with it the search text.
@@ -47,4 +48,4 @@ def fetch_results(path: str, parameters: Mapping[str, str | float]) -> list[Geoc
 
 @cache
 def get_client() -> httpx.Client:
-    return httpx.Client(timeout=TIMEOUT_SECONDS, headers={"User-Agent": "Pinfold"})
+    return httpx.Client(headers={"User-Agent": "Pinfold"})

@@ -1,0 +1,102 @@
+from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
+
+from accounts.codes import issue_code
+from catalog.models import Location
+from tests.support.api import (
+    create_location_with_cover,
+    create_record,
+    delete_record,
+    list_entries,
+    pull_all_pages,
+    put_photo,
+    put_record,
+    update_record,
+    verify_code,
+)
+from tests.support.builders import build_image, generate_id
+from tests.support.codes import get_incorrect_code
+
+EMAIL = "owner@example.com"
+
+
+def count_parallel_statuses(send_request, request_count):
+    with ThreadPoolExecutor(request_count) as pool:
+        futures = [pool.submit(send_request) for _ in range(request_count)]
+    return Counter(future.result().status_code for future in futures)
+
+
+def test_parallel_incorrect_codes_get_five_attempts_in_total(live_device):
+    code = get_incorrect_code(issue_code(EMAIL))
+
+    statuses = count_parallel_statuses(lambda: verify_code(live_device, EMAIL, code), 30)
+
+    assert statuses == {400: 4, 429: 26}
+
+
+def test_one_of_parallel_correct_codes_is_accepted(live_device):
+    code = issue_code(EMAIL)
+
+    statuses = count_parallel_statuses(lambda: verify_code(live_device, EMAIL, code), 10)
+
+    assert statuses == {200: 1, 400: 9}
+
+
+def test_one_of_parallel_edits_of_a_revision_is_accepted(live_device):
+    record = create_record(live_device, "locations")
+
+    statuses = count_parallel_statuses(lambda: update_record(live_device, "locations", record), 10)
+
+    assert statuses == {200: 1, 409: 9}
+
+
+def test_one_of_parallel_categories_with_one_name_is_accepted(live_device):
+    statuses = count_parallel_statuses(lambda: put_record(live_device, "categories", name="A"), 10)
+
+    assert statuses == {200: 1, 409: 9}
+
+
+def test_parallel_uploads_of_one_photo_store_one_file(stack, live_device):
+    photo_id = create_record(live_device, "locations", coverPhotoId=generate_id())["coverPhotoId"]
+    content = build_image()
+    previous_files = set(stack.media_root.rglob("*.jpg"))
+
+    statuses = count_parallel_statuses(lambda: put_photo(live_device, photo_id, content), 10)
+
+    assert statuses == {200: 10}
+    assert len(set(stack.media_root.rglob("*.jpg")) - previous_files) == 1
+
+
+def test_account_deletion_during_writes_leaves_no_row(live_device):
+    with ThreadPoolExecutor(10) as pool:
+        futures = [pool.submit(put_record, live_device, "locations") for _ in range(15)]
+        futures.append(pool.submit(live_device.delete, "/account"))
+        futures += [pool.submit(put_record, live_device, "locations") for _ in range(15)]
+
+    assert {future.result().status_code for future in futures} <= {200, 204, 401}
+    assert not Location.objects.exists()
+
+
+def test_polling_reader_misses_no_write_of_parallel_writers(live_device):
+    writer_count, round_count, entries_per_round = 8, 6, 4
+
+    def write_entries():
+        for _ in range(round_count):
+            location = create_location_with_cover(live_device)
+            update_record(live_device, "locations", location).raise_for_status()
+            create_record(live_device, "categories")
+            category = create_record(live_device, "categories")
+            delete_record(live_device, "categories", category).raise_for_status()
+
+    polled_entries, cursor, is_writing = {}, 0, True
+    with ThreadPoolExecutor(writer_count) as pool:
+        writers = [pool.submit(write_entries) for _ in range(writer_count)]
+        while is_writing:
+            is_writing = not all(writer.done() for writer in writers)
+            pages = pull_all_pages(live_device, cursor)
+            polled_entries |= {entry["id"]: entry for entry in list_entries(*pages)}
+            cursor = pages[-1]["cursor"]
+
+    stored_entries = {entry["id"]: entry for entry in list_entries(*pull_all_pages(live_device))}
+    assert len(stored_entries) == writer_count * round_count * entries_per_round
+    assert polled_entries == stored_entries
