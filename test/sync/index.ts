@@ -1,0 +1,2 @@
+export * from './remoteRecords';
+export * from './testDevice';
