@@ -17,22 +17,23 @@ export interface Cluster {
   locations: readonly Location[];
 }
 
+/** Supercluster starts a cluster's properties as a copy of its first point's. */
 interface ClusterProperties {
-  locations: Location[];
+  location: Location;
+  members: Location[] | null;
 }
 
 interface LocationFeature {
   type: 'Feature';
-  properties: Location;
+  properties: ClusterProperties;
   geometry: { type: 'Point'; coordinates: [number, number] };
 }
 
 export const CLUSTER_OPTIONS = {
   radius: CLUSTER_RADIUS,
   extent: getWorldSize(0),
-  map: (location: Location): ClusterProperties => ({ locations: [location] }),
-  reduce: (cluster: ClusterProperties, { locations }: ClusterProperties): void => {
-    cluster.locations.push(...locations);
+  reduce: (cluster: ClusterProperties, { location }: ClusterProperties): void => {
+    (cluster.members ??= [cluster.location]).push(location);
   },
 };
 
@@ -65,7 +66,7 @@ export function buildFeature(location: Location, originLongitude: number): Locat
   const longitude = wrapLongitude(location.longitude - originLongitude);
   return {
     type: 'Feature',
-    properties: location,
+    properties: { location, members: null },
     geometry: { type: 'Point', coordinates: [longitude, location.latitude] },
   };
 }
@@ -77,14 +78,16 @@ export function clusterLocations(locations: readonly Location[], area: Viewport)
     buildFeature(location, center.longitude),
   );
 
-  return new Supercluster({ ...CLUSTER_OPTIONS, minZoom: zoom, maxZoom: zoom })
+  const options = { ...CLUSTER_OPTIONS, minZoom: zoom, maxZoom: zoom };
+
+  return new Supercluster<ClusterProperties, ClusterProperties>(options)
     .load(features)
     .getClusters([-180, -90, 180, 90], zoom)
     .map(({ geometry, properties }) => {
       const [longitude = 0, latitude = 0] = geometry.coordinates;
       return {
         coordinates: { latitude, longitude: wrapLongitude(longitude + center.longitude) },
-        locations: 'locations' in properties ? properties.locations : [properties],
+        locations: properties.members ?? [properties.location],
       };
     });
 }

@@ -1,11 +1,10 @@
-import { removeInvisibleCharacters } from '../text';
-
 const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
 
 // Accents, Hebrew and Arabic vowel points and variation selectors. The marks of Indic scripts, Thai
 // and kana are absent on purpose: they spell different words.
 const OPTIONAL_MARKS =
   '\\u0300-\\u036F\\u0591-\\u05BD\\u05BF-\\u05C7\\u0640\\u064B-\\u065F\\u0670\\uFE00-\\uFE0F';
+const FORMAT_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
 const APOSTROPHES = "'`‘’‛′ʹʻʼʾʿ׳";
 const KATAKANA = /[ァ-ヶ]/;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
@@ -31,8 +30,11 @@ const REPLACEMENT_BY_LETTER: Record<string, string> = {
   '\u06A9': '\u0643',
 };
 
+const REPLACED_LETTERS = Object.keys(REPLACEMENT_BY_LETTER).join('');
+
+// One pattern for all, because each pass over the text is slow without a JIT.
 const FOLDED_CHARACTERS = new RegExp(
-  `[${OPTIONAL_MARKS}${APOSTROPHES}${Object.keys(REPLACEMENT_BY_LETTER).join('')}ァ-ヶ]`,
+  `[${OPTIONAL_MARKS}${FORMAT_CHARACTERS}${APOSTROPHES}${REPLACED_LETTERS}ァ-ヶ]`,
   'g',
 );
 
@@ -49,7 +51,7 @@ export function foldSearchText(text: string): string {
     return text.toLowerCase();
   }
   // NFKD would turn an acute accent that was typed as an apostrophe into a space.
-  return removeInvisibleCharacters(text)
+  return text
     .replaceAll('´', '')
     .normalize('NFKD')
     .toLowerCase()

@@ -1,7 +1,7 @@
 import type { Location } from '../model';
 import { cleanSingleLineText } from '../text';
 import { foldSearchText } from './foldSearchText';
-import { getQueryWords } from './queryWords';
+import { getSearchWords } from './searchWords';
 import { getSearchEntry } from './searchEntries';
 
 /** The characters before the match that leave room for it on a row's one line. */
@@ -42,7 +42,7 @@ function shortenLead(lead: string): string {
  */
 export function getNoteExcerpt(location: Location, query: string): string | null {
   const { text, addressEnd } = getSearchEntry(location);
-  const noteWord = getQueryWords(query).find((word) => text.indexOf(word) > addressEnd);
+  const noteWord = getSearchWords(query).find((word) => text.indexOf(word) > addressEnd);
   if (noteWord === undefined) {
     return null;
   }

@@ -5,7 +5,7 @@ export const WORD_SEPARATORS = ' \n\t\r,.;:!?/()"“”„«»、。・「」،�
 
 const SEPARATOR_RUN = new RegExp(`[${WORD_SEPARATORS}]+`);
 
-/** The distinct, folded words of `query`. */
-export function getQueryWords(query: string): string[] {
-  return [...new Set(foldSearchText(query).split(SEPARATOR_RUN))].filter((word) => word !== '');
+/** The distinct, folded words of `text`. */
+export function getSearchWords(text: string): string[] {
+  return [...new Set(foldSearchText(text).split(SEPARATOR_RUN))].filter((word) => word !== '');
 }

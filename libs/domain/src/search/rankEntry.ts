@@ -1,0 +1,74 @@
+import type { DisplayCategory } from '../model';
+import { getSearchWords, WORD_SEPARATORS } from './searchWords';
+import type { SearchEntry } from './searchEntries';
+
+// Where a query word was found. Lower is better.
+const NAME_FIRST_WORD_RANK = 1;
+const NAME_START_RANK = 2;
+const NAME_WORD_RANK = 3;
+const CATEGORY_WORD_RANK = 4;
+const INSIDE_NAME_RANK = 5;
+const ADDRESS_WORD_RANK = 6;
+const NOTE_WORD_RANK = 7;
+const ELSEWHERE_RANK = 8;
+const ABSENT_RANK = 9;
+
+const SEPARATORS = new Set<string | undefined>(WORD_SEPARATORS);
+
+/** A query word, with everything about it that is the same for all entries. */
+export interface SearchTerm {
+  word: string;
+  spacedWord: string;
+  /** Null if no category has the word, which saves a lookup for each entry. */
+  rankByCategoryId: ReadonlyMap<string | null, number> | null;
+}
+
+function rankCategory({ name }: DisplayCategory, word: string): number {
+  const nameWords = getSearchWords(name);
+  if (nameWords.some((nameWord) => nameWord.startsWith(word))) {
+    return CATEGORY_WORD_RANK;
+  }
+  return nameWords.some((nameWord) => nameWord.includes(word)) ? ELSEWHERE_RANK : ABSENT_RANK;
+}
+
+export function buildSearchTerm(word: string, categories: readonly DisplayCategory[]): SearchTerm {
+  const ranks = new Map(categories.map((category) => [category.id, rankCategory(category, word)]));
+  const isInCategory = [...ranks.values()].some((rank) => rank !== ABSENT_RANK);
+  return { word, spacedWord: ` ${word}`, rankByCategoryId: isInCategory ? ranks : null };
+}
+
+/** `index` is that of the term's first occurrence in the entry's text. */
+function rankText(entry: SearchEntry, term: SearchTerm, index: number): number {
+  const { text, nameEnd } = entry;
+  if (index === 0) {
+    return SEPARATORS.has(text[term.word.length]) ? NAME_FIRST_WORD_RANK : NAME_START_RANK;
+  }
+  const wordIndex = SEPARATORS.has(text[index - 1]) ? index : text.indexOf(term.spacedWord, index);
+  if (index < nameEnd) {
+    return wordIndex !== -1 && wordIndex < nameEnd ? NAME_WORD_RANK : INSIDE_NAME_RANK;
+  }
+  if (wordIndex === -1) {
+    return ELSEWHERE_RANK;
+  }
+  return wordIndex < entry.addressEnd ? ADDRESS_WORD_RANK : NOTE_WORD_RANK;
+}
+
+/** The sum of the ranks of `terms`, at least 1; null if `entry` lacks one of them. */
+export function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[]): number | null {
+  let rankSum = 0;
+  // Without a JIT, `for…of` would allocate an iterator for each entry.
+  for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
+    const term = terms[termIndex] as SearchTerm;
+    const index = entry.text.indexOf(term.word);
+    let rank = index === -1 ? ABSENT_RANK : rankText(entry, term, index);
+    if (rank > CATEGORY_WORD_RANK && term.rankByCategoryId) {
+      const ranks = term.rankByCategoryId;
+      rank = Math.min(rank, ranks.get(entry.location.categoryId) ?? ranks.get(null) ?? rank);
+    }
+    if (rank === ABSENT_RANK) {
+      return null;
+    }
+    rankSum += rank;
+  }
+  return rankSum;
+}
