@@ -23,3 +23,8 @@ export async function pressInSheet(name: string | RegExp, role = 'button') {
 export async function pressAndroidBackButton() {
   await act(async () => emitBackPress());
 }
+
+/** The home map. Its tab has the same label. */
+export function getMap() {
+  return screen.getAllByLabelText('Map').find(({ props }) => 'camera' in props)!;
+}

@@ -1,21 +1,18 @@
-import { cleanSingleLineText, removeInvisibleCharacters } from '../text';
+import { cleanSingleLineText, convertArabicDigits, removeInvisibleCharacters } from '../text';
 import { MAX_LENGTHS } from './maxLengths';
 import { convertEmptyToNull, createTextSchema } from './textSchema';
 
 const MIN_DIGIT_COUNT = 4;
 const MAX_DIGIT_COUNT = 20;
 const UNICODE_DASHES = /[\u2010-\u2015\u2212\u30FC]/g;
-// Both ranges start at a multiple of 16, so the low four bits are the digit's value.
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const EXTENSION = /\d[ ,;(]*(?:x|ext|extension|#)[ .:=]*\d+\)?$/i;
 const ALLOWED_CHARACTERS = /^[\d +()-]*$/;
 
 function cleanPhone(text: string): string {
-  return cleanSingleLineText(removeInvisibleCharacters(text))
+  return cleanSingleLineText(removeInvisibleCharacters(convertArabicDigits(text)))
     .normalize('NFKC')
     .replace(/^tel: ?/i, '')
-    .replace(UNICODE_DASHES, '-')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+    .replace(UNICODE_DASHES, '-');
 }
 
 function hasValidDigitCount(phone: string): boolean {

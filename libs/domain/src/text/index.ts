@@ -1,4 +1,5 @@
 export * from './cleanText';
 export * from './codePoints';
+export * from './convertArabicDigits';
 export * from './formatCount';
 export * from './formatDay';

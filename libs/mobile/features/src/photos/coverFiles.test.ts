@@ -33,3 +33,12 @@ it('keeps a copy when its source is deleted', async () => {
 
   expect(await photoFiles.listFileNames()).toEqual(['second.jpg', 'second.thumbnail.jpg']);
 });
+
+it('leaves no file when the thumbnail cannot be created', async () => {
+  const services = createFakeServices();
+  const coverFiles = createCoverFiles(services, () => 'unused');
+
+  await expect(coverFiles.writeCover('download', Uint8Array.of(0))).rejects.toThrow('decode');
+
+  expect(await services.photoFiles.listFileNames()).toEqual([]);
+});

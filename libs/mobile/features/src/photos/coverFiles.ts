@@ -20,45 +20,65 @@ export function createCoverFiles(
   { photoFiles, imageResizer }: Pick<AppServices, 'photoFiles' | 'imageResizer'>,
   createId: () => string,
 ): CoverFiles {
-  async function createThumbnail(photoId: string): Promise<void> {
-    const coverUri = photoFiles.getUri(getCoverFileName(photoId));
-    const thumbnail = await imageResizer.resizeImage(coverUri, THUMBNAIL_OPTIONS);
-    await photoFiles.moveTemporaryFile(thumbnail.uri, getThumbnailFileName(photoId));
-  }
-
-  async function createCover(image: TemporaryImage): Promise<CoverFile> {
-    const id = createId();
-    const { uri, width, height, byteSize } = await imageResizer.resizeImage(
-      image.uri,
-      COVER_OPTIONS,
-    );
-    await photoFiles.moveTemporaryFile(uri, getCoverFileName(id));
-    await createThumbnail(id);
-    return { id, width, height, byteSize };
-  }
-
-  async function writeCover(photoId: string, jpegBytes: Uint8Array): Promise<void> {
-    await photoFiles.writeBytes(getCoverFileName(photoId), jpegBytes);
-    await createThumbnail(photoId);
-  }
-
-  async function copyCover({
-    id: sourceId,
-    width,
-    height,
-    byteSize,
-  }: CoverFile): Promise<CoverFile> {
-    const id = createId();
-    await photoFiles.copyFile(getCoverFileName(sourceId), getCoverFileName(id));
-    await photoFiles.copyFile(getThumbnailFileName(sourceId), getThumbnailFileName(id));
-    return { id, width, height, byteSize };
-  }
-
   async function deleteCover(photoId: string): Promise<void> {
     await Promise.allSettled([
       photoFiles.deleteFile(getCoverFileName(photoId)),
       photoFiles.deleteFile(getThumbnailFileName(photoId)),
     ]);
+  }
+
+  async function writeBothOrNone<Result>(
+    photoId: string,
+    writeFiles: () => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await writeFiles();
+    } catch (error) {
+      await deleteCover(photoId);
+      throw error;
+    }
+  }
+
+  async function storeResizedImage(
+    sourceUri: string,
+    options: ResizeOptions,
+    fileName: string,
+  ): Promise<Omit<CoverFile, 'id'>> {
+    const { uri, ...size } = await imageResizer.resizeImage(sourceUri, options);
+    await photoFiles
+      .moveTemporaryFile(uri, fileName)
+      .finally(() => photoFiles.deleteTemporaryFile(uri));
+    return size;
+  }
+
+  async function createThumbnail(photoId: string): Promise<void> {
+    const coverUri = photoFiles.getUri(getCoverFileName(photoId));
+    await storeResizedImage(coverUri, THUMBNAIL_OPTIONS, getThumbnailFileName(photoId));
+  }
+
+  function createCover(image: TemporaryImage): Promise<CoverFile> {
+    const id = createId();
+    return writeBothOrNone(id, async () => {
+      const size = await storeResizedImage(image.uri, COVER_OPTIONS, getCoverFileName(id));
+      await createThumbnail(id);
+      return { id, ...size };
+    });
+  }
+
+  function writeCover(photoId: string, jpegBytes: Uint8Array): Promise<void> {
+    return writeBothOrNone(photoId, async () => {
+      await photoFiles.writeBytes(getCoverFileName(photoId), jpegBytes);
+      await createThumbnail(photoId);
+    });
+  }
+
+  function copyCover({ id: sourceId, width, height, byteSize }: CoverFile): Promise<CoverFile> {
+    const id = createId();
+    return writeBothOrNone(id, async () => {
+      await photoFiles.copyFile(getCoverFileName(sourceId), getCoverFileName(id));
+      await photoFiles.copyFile(getThumbnailFileName(sourceId), getThumbnailFileName(id));
+      return { id, width, height, byteSize };
+    });
   }
 
   return { createCover, writeCover, copyCover, deleteCover };

@@ -1,11 +1,9 @@
-import type { CategoryStyle, Coordinates, MapCamera } from '@pinfold/domain';
+import { STREET_ZOOM, type CategoryStyle, type Coordinates, type MapCamera } from '@pinfold/domain';
 import { useServices, type MapViewHandle } from '@pinfold/services';
 import { createThemedStyles, radii, useThemeScheme } from '@pinfold/ui';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { PinMarker } from './PinMarker';
-
-const STREET_ZOOM = 15;
 
 interface PositionMapProps {
   coordinates: Coordinates;
@@ -13,6 +11,7 @@ interface PositionMapProps {
   category: CategoryStyle | null;
   /** Lets the user move the pin, by dragging it or by tapping the map. */
   onCoordinatesChange?: (coordinates: Coordinates) => void;
+  zoom?: number;
   attributionInset?: number;
   style?: StyleProp<ViewStyle>;
   /** Overlays. */
@@ -24,6 +23,7 @@ export function PositionMap({
   coordinates,
   category,
   onCoordinatesChange,
+  zoom = STREET_ZOOM,
   attributionInset,
   style,
   children,
@@ -32,15 +32,20 @@ export function PositionMap({
   const colorScheme = useThemeScheme();
   const { MapView } = useServices();
   const map = useRef<MapViewHandle>(null);
-  const zoom = useRef(STREET_ZOOM);
+  const currentZoom = useRef(zoom);
   const { latitude, longitude } = coordinates;
 
   useEffect(() => {
-    map.current?.moveCamera({ center: { latitude, longitude }, zoom: zoom.current });
-  }, [latitude, longitude]);
+    currentZoom.current = zoom;
+  }, [zoom]);
+
+  // A moved pin keeps the zoom that the user has chosen.
+  useEffect(() => {
+    map.current?.moveCamera({ center: { latitude, longitude }, zoom: currentZoom.current });
+  }, [latitude, longitude, zoom]);
 
   function handleCameraChange(camera: MapCamera): void {
-    zoom.current = camera.zoom;
+    currentZoom.current = camera.zoom;
   }
 
   return (
@@ -48,7 +53,7 @@ export function PositionMap({
       <MapView
         ref={map}
         accessibilityLabel="Position on the map"
-        initialCamera={{ center: { latitude, longitude }, zoom: STREET_ZOOM }}
+        initialCamera={{ center: { latitude, longitude }, zoom }}
         colorScheme={colorScheme}
         isInteractive={onCoordinatesChange !== undefined}
         attributionInset={attributionInset}

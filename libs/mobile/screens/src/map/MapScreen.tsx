@@ -1,6 +1,6 @@
 import type { Coordinates } from '@pinfold/domain';
 import { useServices } from '@pinfold/services';
-import { useIsSnackbarVisible, useScreenLayout, useThemeScheme } from '@pinfold/ui';
+import { spacing, useScreenLayout, useSnackbarHeight, useThemeScheme } from '@pinfold/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,8 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
   const colorScheme = useThemeScheme();
   const { isTablet } = useScreenLayout();
   const { right } = useSafeAreaInsets();
-  const snackbarInset = useIsSnackbarVisible() ? 76 : 0;
+  const snackbarHeight = useSnackbarHeight();
+  const snackbarInset = snackbarHeight === 0 ? 0 : snackbarHeight + spacing.md;
   const layout = useMapLayout();
   const catalog = useMapCatalog();
   const selection = useMapSelection(catalog);

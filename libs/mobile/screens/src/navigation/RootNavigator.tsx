@@ -1,5 +1,5 @@
-import { useColors } from '@pinfold/ui';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { ScreenFocusContext, useColors } from '@pinfold/ui';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { AccountScreen } from '../account/AccountScreen';
@@ -21,6 +21,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+function ScreenFocusProvider({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
+}
+
 export function RootNavigator(): ReactElement {
   const { background } = useColors();
   const theme = useMemo(
@@ -31,7 +35,10 @@ export function RootNavigator(): ReactElement {
   // Editors are pushed too: on iOS a modal presentation would cover the snackbar.
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />

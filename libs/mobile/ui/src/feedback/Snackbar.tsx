@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { TextButton, type Action } from '../controls';
-import { createThemedStyles, durations, radii, shadows, spacing } from '../theme';
+import { createThemedStyles, durations, radii, shadows, sizes, spacing } from '../theme';
 import { Text } from '../typography';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -36,7 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
   snackbar: {
     width: '100%',
     maxWidth: 480,
-    minHeight: 52,
+    minHeight: sizes.snackbar,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -26,7 +26,7 @@ interface SnackbarContent {
 }
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
-const SnackbarVisibilityContext = createContext(false);
+const SnackbarHeightContext = createContext(0);
 
 export function useShowSnackbar(): ShowSnackbar {
   const showSnackbar = useContext(ShowSnackbarContext);
@@ -36,14 +36,15 @@ export function useShowSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
-/** For floating controls, which move above the snackbar while it is shown. */
-export function useIsSnackbarVisible(): boolean {
-  return useContext(SnackbarVisibilityContext);
+/** Zero while none is shown. Floating controls use it to stay above the snackbar. */
+export function useSnackbarHeight(): number {
+  return useContext(SnackbarHeightContext);
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [content, setContent] = useState<SnackbarContent | null>(null);
+  const [height, setHeight] = useState<number>(sizes.snackbar);
   const lastId = useRef(0);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
@@ -63,9 +64,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarVisibilityContext value={content !== null}>{children}</SnackbarVisibilityContext>
+      <SnackbarHeightContext value={content ? height : 0}>{children}</SnackbarHeightContext>
       {content && (
-        <View style={[styles.host, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}>
+        <View
+          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+          style={[styles.host, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}
+        >
           <Snackbar
             key={content.id}
             message={content.message}

@@ -12,6 +12,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitE
   label: string;
   query: string;
   onQueryChange: (query: string) => void;
+  onFocus?: () => void;
   /** `prominent` is a screen's main input; `inline` filters a list inside a form or a sheet. */
   variant?: 'prominent' | 'inline';
 }
@@ -20,6 +21,7 @@ export function SearchField({
   label,
   query,
   onQueryChange,
+  onFocus,
   variant = 'inline',
   ...inputProps
 }: SearchFieldProps): ReactElement {
@@ -27,6 +29,11 @@ export function SearchField({
   const colors = useColors();
   const colorScheme = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus?.();
+  }
 
   return (
     <View style={[styles.frame, styles[variant], isFocused && styles.focused]}>
@@ -43,7 +50,7 @@ export function SearchField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         onChangeText={onQueryChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
         {...inputProps}

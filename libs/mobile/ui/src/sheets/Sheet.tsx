@@ -1,9 +1,19 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Dimensions, Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations, useColors } from '../theme';
 import { SheetPanel, type SheetHeading } from './SheetPanel';
+
+/** False inside a screen that another one covers, as when a link arrives. Its sheets then close. */
+export const ScreenFocusContext = createContext(true);
 
 export interface SheetVisibility {
   isVisible: boolean;
@@ -26,6 +36,13 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useReducedMotion() ? 1 : durations.medium;
   const pendingAction = useRef<(() => void) | undefined>(undefined);
+  const isScreenFocused = useContext(ScreenFocusContext);
+
+  useEffect(() => {
+    if (isVisible && !isScreenFocused) {
+      onClose();
+    }
+  }, [isVisible, isScreenFocused, onClose]);
 
   function closeSheet(nextAction?: () => void): void {
     pendingAction.current = nextAction;

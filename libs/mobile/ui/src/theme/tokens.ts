@@ -7,6 +7,7 @@ export const radii = { field: 12, button: 14, card: 16, sheet: 24, pill: 999 } a
 export const sizes = {
   touchTarget: 44,
   field: 48,
+  snackbar: 52,
   tabBar: 56,
   readableWidth: 640,
   tabletMinWidth: 700,
