@@ -10,11 +10,14 @@ import { renderAsync, userEvent } from '@testing-library/react-native';
 import { storeRecords } from '../builders';
 import { createFakeApi, type FakeApi } from '../fake-api';
 import { createFakeServices, createMemoryKeyValueStore, type FakeServices } from '../fakes';
+import { openDevice } from '../sync';
 import { FakeImageDropTarget, FakeMapMarker, FakeMapView } from './fakeViews';
 
 export interface RenderAppOptions extends CatalogChange {
   services?: FakeServices;
   api?: FakeApi;
+  /** Signs in to this address and syncs before the app starts. */
+  signedInAs?: string;
   settings?: Partial<SettingsValues>;
 }
 
@@ -41,6 +44,7 @@ export async function renderApp({
   services = createFakeServices(),
   api = createFakeApi({ network: services.network }),
   settings,
+  signedInAs,
   ...records
 }: RenderAppOptions = {}) {
   if (Object.keys(records).length > 0) {
@@ -48,6 +52,11 @@ export async function renderApp({
   }
   if (settings) {
     openSettings(services.keyValueStore).updateValues(settings);
+  }
+  if (signedInAs) {
+    const device = await openDevice({ server: api.server, services, api });
+    await device.signIn(signedInAs);
+    device.close();
   }
 
   await renderAsync(<App services={{ ...services, ...FAKE_VIEWS }} apiClient={api.client} />);

@@ -3,7 +3,10 @@ import { getBackoffDelayMs } from './backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+export type Socket = Pick<
+  InstanceType<typeof WebSocket>,
+  'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'
+>;
 export type SocketFactory = (url: string) => Socket;
 
 export interface ChangeListener {

@@ -1,5 +1,5 @@
 export * from './hooks';
 export * from './openSync';
-export { countRemoteOnlyPhotos, listUnsyncedLocations } from './selectors';
+export { countRemoteOnlyPhotos } from './selectors';
 export type { SyncFailure, SyncProgress } from './syncActivity';
 export * from './syncStatus';

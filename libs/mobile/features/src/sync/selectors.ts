@@ -1,5 +1,5 @@
 import { memoizeByIdentity, type Category, type Location, type Photo } from '@pinfold/domain';
-import type { CatalogState } from '../catalog';
+import { selectLocations, type CatalogState } from '../catalog';
 import type { CatalogRecord } from './syncActivity';
 
 function listUnsyncedRecords<Stored extends CatalogRecord>(
@@ -16,6 +16,16 @@ export const countRemoteOnlyPhotos = memoizeByIdentity(
   (photos: CatalogState['photos']) =>
     [...photos.values()].filter(({ localUri }) => localUri === null).length,
 );
+
+const collectCoverIds = memoizeByIdentity(
+  (locations: readonly Location[]) =>
+    new Set(locations.flatMap(({ coverPhotoId }) => coverPhotoId ?? [])),
+);
+
+/** The `coverPhotoId` of every live location. */
+export function selectCoverIds(state: CatalogState): ReadonlySet<string> {
+  return collectCoverIds(selectLocations(state));
+}
 
 export function hasUnsyncedRecords({ locations, categories }: CatalogState): boolean {
   return listUnsyncedCategories(categories).length + listUnsyncedLocations(locations).length > 0;

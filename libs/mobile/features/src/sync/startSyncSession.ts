@@ -23,8 +23,7 @@ export function startSyncSession(
   const api = apiClient.createAccountApi(session.token, signal);
   const context = { ...sharedContext, api, deviceId, signal };
 
-  const downloadQueue = createDownloadQueue(context);
-  const startDownloads = createSyncTask(context, 'photoDownload', downloadQueue.downloadPhotos);
+  const startDownloads = createSyncTask(context, 'photoDownload', createDownloadQueue(context));
   const startUploads = createSyncTask(context, 'photoUpload', () => uploadPhotos(context));
   const startRecordSync = createSyncTask(context, 'recordSync', () => syncRecords(context));
 
@@ -46,7 +45,6 @@ export function startSyncSession(
   // It ignores the network monitor, which can be wrong behind a VPN.
   async function syncNow(): Promise<void> {
     activity.setState({ rejectedRecords: new Set() });
-    downloadQueue.clearFailures();
     await startRecordSync();
     await photoTransfers;
   }
