@@ -2,7 +2,7 @@ import { formatCount } from '@pinfold/domain';
 import { useFeatures } from '@pinfold/features/app';
 import { findLiveRecords } from '@pinfold/features/catalog';
 import { useNewConflictCopyIds } from '@pinfold/features/sync';
-import { useIsSnackbarVisible, useShowSnackbar } from '@pinfold/ui';
+import { useShowSnackbar, useSnackbarHeight } from '@pinfold/ui';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 
@@ -11,7 +11,7 @@ export function useSyncNotices(): void {
   const { catalog, sync } = useFeatures();
   const navigation = useAppNavigation();
   const showSnackbar = useShowSnackbar();
-  const isSnackbarVisible = useIsSnackbarVisible();
+  const isSnackbarVisible = useSnackbarHeight() > 0;
   const conflictCopyIds = useNewConflictCopyIds();
 
   useEffect(() => {
