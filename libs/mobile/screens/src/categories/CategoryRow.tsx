@@ -1,10 +1,8 @@
 import { formatCount } from '@pinfold/domain';
 import { useDisplayCategory } from '@pinfold/features/catalog';
 import { CategoryTile, createThemedStyles, RowContent, Switch, type Action } from '@pinfold/ui';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-// React Native's Pressable also fires at the end of a swipe.
-import { Pressable } from 'react-native-gesture-handler';
+import { useState, type ReactElement, type RefObject } from 'react';
+import { Pressable, View } from 'react-native';
 import { useSetVisibility } from '../hooks/useSetVisibility';
 import { useAppNavigation } from '../navigation/routes';
 import { getAccessibilityActionProps } from './accessibilityActions';
@@ -14,14 +12,15 @@ interface CategoryRowProps {
   locationCount: number;
   /** Offered to screen readers in place of the swipe. */
   actions?: readonly Action[];
-  isSwiped?: boolean;
+  /** A swipe ends as a press on the control where it started; that press is ignored. */
+  isSwipedRef?: RefObject<boolean>;
 }
 
 export function CategoryRow({
   categoryId,
   locationCount,
   actions = [],
-  isSwiped,
+  isSwipedRef,
 }: CategoryRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -30,19 +29,24 @@ export function CategoryRow({
   const [isPressed, setIsPressed] = useState(false);
   const countText = formatCount(locationCount, 'place');
 
+  function handlePress(): void {
+    if (!isSwipedRef?.current) {
+      navigation.navigate('CategoryLocations', { categoryId });
+    }
+  }
+
   function handleSwitchChange(isVisibleOnMap: boolean): void {
-    // A swipe that starts on the switch ends as a press on it.
-    if (!isSwiped) {
+    if (!isSwipedRef?.current) {
       setVisibility([category], isVisibleOnMap);
     }
   }
 
   // The switch is beside the button: screen readers cannot reach a control nested in another.
   return (
-    <View style={[styles.row, isPressed && !isSwiped && styles.pressed]}>
+    <View style={[styles.row, isPressed && styles.pressed]}>
       <Pressable
-        accessibilityRole="button"
-        onPress={() => navigation.navigate('CategoryLocations', { categoryId })}
+        role="button"
+        onPress={handlePress}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
         style={styles.button}

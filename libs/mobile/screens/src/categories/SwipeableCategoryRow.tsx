@@ -44,6 +44,8 @@ export const SwipeableCategoryRow = memo(function SwipeableCategoryRow({
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  // A quick swipe can end before the state has been rendered.
+  const isSwipedRef = useRef(false);
 
   const actions: SwipeAction[] = [
     {
@@ -62,8 +64,14 @@ export const SwipeableCategoryRow = memo(function SwipeableCategoryRow({
   }, [isSwiped, canStayOpen]);
 
   function handleSwipeStart(): void {
+    isSwipedRef.current = true;
     setIsSwiped(true);
     onSwipeStart(categoryId);
+  }
+
+  function handleClose(): void {
+    isSwipedRef.current = false;
+    setIsSwiped(false);
   }
 
   function renderAction({ label, glyph, background, onPress }: SwipeAction): ReactElement {
@@ -99,13 +107,13 @@ export const SwipeableCategoryRow = memo(function SwipeableCategoryRow({
       overshootRight={false}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableClose={handleClose}
     >
       <CategoryRow
         categoryId={categoryId}
         locationCount={locationCount}
         actions={actions}
-        isSwiped={isSwiped}
+        isSwipedRef={isSwipedRef}
       />
     </Swipeable>
   );

@@ -80,7 +80,12 @@ export function IconGrid({
       <View onLayout={(event) => setFieldsHeight(event.nativeEvent.layout.height)}>{children}</View>
       <View style={[styles.search, query !== '' && styles.searchAboveResults]}>
         <SelectionLabel label="Icon" selectedName={selectedIcon.label} />
-        <SearchField label="Search icons" query={query} onQueryChange={changeQuery} />
+        <SearchField
+          label="Search icons"
+          query={query}
+          onQueryChange={changeQuery}
+          onFocus={scrollToSearch}
+        />
       </View>
     </>
   );
