@@ -88,6 +88,7 @@ export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecificatio
       },
       {
         ...selectSource(POINT_OF_INTEREST_LAYER_ID),
+        filter: ['<', ['length', ['get', 'name']], 26],
         type: 'symbol',
         layout: {
           'text-field': ['concat', '●\n', ['get', 'name']],

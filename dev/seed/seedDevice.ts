@@ -16,6 +16,8 @@ import { generateCatalog } from './generateCatalog';
 const DEMO_CAMERA = { center: { latitude: 41.884, longitude: -87.63 }, zoom: 13.5 };
 
 export interface DeviceSetup extends SeedCatalog {
+  /** Recorded as each cover's size, in place of the real one. */
+  coverByteSize?: number;
   settings?: Partial<SettingsValues>;
   permissions?: Partial<Record<PermissionName, PermissionStatus>>;
 }
@@ -36,7 +38,13 @@ async function storeCover(
 
 async function storeSetup(
   { keyValueStore, photoFiles }: BrowserServices,
-  { categories = [], locations = [], coverNameByLocationId = {}, settings }: DeviceSetup,
+  {
+    categories = [],
+    locations = [],
+    coverNameByLocationId = {},
+    coverByteSize,
+    settings,
+  }: DeviceSetup,
 ): Promise<void> {
   const photos = await Promise.all(
     Object.entries(coverNameByLocationId).map(([locationId, coverName]) =>
@@ -46,7 +54,7 @@ async function storeSetup(
   const photoIdByLocationId = new Map(photos.map(({ id, locationId }) => [locationId, id]));
   openCatalog(keyValueStore).commit({
     categories,
-    photos,
+    photos: photos.map((photo) => ({ ...photo, byteSize: coverByteSize ?? photo.byteSize })),
     locations: locations.map((location) => ({
       ...location,
       coverPhotoId: photoIdByLocationId.get(location.id) ?? location.coverPhotoId,
