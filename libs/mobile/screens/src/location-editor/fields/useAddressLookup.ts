@@ -1,5 +1,5 @@
 import { isNetworkError } from '@pinfold/api-client';
-import type { Coordinates } from '@pinfold/domain';
+import { getAddressFields, type Coordinates } from '@pinfold/domain';
 import { useFeatures } from '@pinfold/features/app';
 import { useEffect, useRef, useState } from 'react';
 
@@ -35,12 +35,11 @@ export function useAddressLookup({ latitude, longitude }: Coordinates): AddressL
   async function requestAddress(signal: AbortSignal): Promise<AddressLookupState> {
     try {
       const [nearest] = await geocoder.findAddresses({ latitude, longitude }, signal);
-      return nearest
-        ? {
-            status: 'idle',
-            foundAddress: [nearest.title, nearest.subtitle].filter(Boolean).join(', '),
-          }
-        : { status: 'notFound' };
+      if (nearest === undefined) {
+        return { status: 'notFound' };
+      }
+      const { address } = getAddressFields(nearest.title, nearest.subtitle);
+      return { status: 'idle', foundAddress: address };
     } catch (error) {
       return { status: isNetworkError(error) ? 'offline' : 'unavailable' };
     }
