@@ -23,6 +23,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { bundlerTimings: false },
+      experimental: { attachDebugInfo: 'simple' },
+    },
   },
 }));

@@ -21,6 +21,8 @@ function generateLocation(random: Random, categories: Category[]): Location {
   const createdAt = toTimestamp(NEWEST_TIME_MS - getInteger(TIME_SPAN_MS));
   // The difference of two fractions is densest around 0, the city's center.
   const getOffset = (): number => (getFraction() - getFraction()) * CITY_RADIUS_DEGREES;
+  // Earlier categories are fuller: the first gets a tenth of the locations.
+  const likelyCategories = categories.slice(0, 1 + getInteger(categories.length));
   const keepSometimes = (probability: number, value: string): string | null =>
     getFraction() < probability ? value : null;
 
@@ -32,7 +34,7 @@ function generateLocation(random: Random, categories: Category[]): Location {
       longitude: city.longitude + getOffset(),
     }),
     address: keepSometimes(0.85, `${1 + getInteger(2400)} ${pickItem(city.streets)}, ${city.name}`),
-    categoryId: keepSometimes(0.92, pickItem(categories).id),
+    categoryId: keepSometimes(0.92, pickItem(likelyCategories).id),
     homepage: keepSometimes(0.3, `https://place-${getInteger(100_000)}.example`),
     phone: keepSometimes(0.25, `+1 312 555 0${100 + getInteger(100)}`),
     infoText: keepSometimes(0.5, `${pickItem(NOTES)} ${pickItem(NOTES)}`),
