@@ -30,7 +30,7 @@ test('the page requests nothing from another host', async ({ page }) => {
   expect([...origins]).toEqual([API_URL]);
 });
 
-test('the page shows markup and every script in a payload as text', async ({ page }) => {
+test('the page shows markup and non-Latin characters as text', async ({ page }) => {
   const name = '<img src=x> <b>Café</b> 🍕 שלום';
 
   await page.goto(buildLink({ name }));

@@ -3,6 +3,7 @@ import {
   buildCategory,
   buildLocation,
   failStorageWrites,
+  openTab,
   pressButton,
   type DeviceOptions,
   type Scene,
@@ -29,7 +30,12 @@ const LONGEST_PAYLOAD = {
 };
 
 const cafes = buildCategory();
-const dinner = buildCategory({ name: 'Dinner', iconKey: 'restaurant', colorHex: '#D93A3A' });
+const dinner = buildCategory({
+  name: 'Dinner',
+  iconKey: 'restaurant',
+  colorHex: '#D93A3A',
+  sortOrder: 1,
+});
 const cafe = buildLocation({
   address: 'Rua do Cais 14, Lisbon',
   categoryId: cafes.id,
@@ -112,6 +118,11 @@ export const scenes: Scene[] = [
     },
     setUp: shareAllLocations,
   },
+  {
+    name: 'share-covers-too-large',
+    device: { ...twoLocations, coverByteSize: 21_400_000 },
+    setUp: shareAllLocations,
+  },
   { name: 'share-too-many', device: { seed: 'demo' }, setUp: shareAllLocations },
   createImportScene('import', {}, { categories: [cafes, dinner] }),
   createImportScene('import-fresh-install', {}),
@@ -133,7 +144,7 @@ export const scenes: Scene[] = [
   {
     name: 'privacy',
     setUp: async (page) => {
-      await page.getByRole('tab', { name: 'Settings' }).click();
+      await openTab(page, 'Settings');
       await pressButton(page, /Privacy/);
       await page.getByRole('heading', { name: 'What others see' }).waitFor();
     },

@@ -121,6 +121,13 @@ footer {
   outline-offset: -2px;
 }
 
+a.row span {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .row:not(:last-child) {
   border-bottom: 1px solid var(--divider);
 }

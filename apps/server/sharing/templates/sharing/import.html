@@ -37,7 +37,7 @@
         <section class="card">
           <div>
             <h2>Get Pinfold</h2>
-            <p class="secondary caption">Keep your places on your own map, on every device.</p>
+            <p class="secondary caption">Your own map of places, on every device.</p>
           </div>
           <div class="buttons">
             {% if app_store_url %}<a class="button tonal" href="{{ app_store_url }}">App Store</a>{% endif %}

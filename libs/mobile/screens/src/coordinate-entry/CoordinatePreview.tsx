@@ -24,6 +24,7 @@ export function CoordinatePreview({ coordinates }: CoordinatePreviewProps): Reac
   return (
     <PositionMap
       coordinates={lastCoordinates ?? homeCamera.center}
+      zoom={lastCoordinates ? undefined : homeCamera.zoom}
       category={coordinates && category}
       style={styles.map}
     >
@@ -47,8 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   hint: {
-    margin: spacing.md,
-    paddingHorizontal: 14,
+    margin: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,

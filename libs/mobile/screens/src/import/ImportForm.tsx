@@ -61,7 +61,7 @@ export function ImportForm({ location, onCancel, onSaved }: ImportFormProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: spacing.lg },
   map: { width: '100%', aspectRatio: 13 / 8 },
-  summary: { gap: 2, paddingTop: spacing.xs },
+  summary: { gap: spacing.xs },
 });

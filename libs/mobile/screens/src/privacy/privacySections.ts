@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS: { title: string; topics: PrivacyTopic[] }[] = [
         glyph: LocateFixed,
         title: 'Your position',
         description:
-          'Read only when you ask for it, and never in the background. It leaves this device only as a place you save, or as the part of the map you look at.',
+          'Read only when you ask for it, and never in the background. Pinfold keeps it only as a place you save, or as where you left the map.',
       },
       {
         glyph: ImageGlyph,

@@ -22,7 +22,7 @@ export function ShareSheet({ locations, onShared, ...visibility }: ShareSheetPro
   if (locations.length > MAX_MAIL_LOCATION_COUNT) {
     return (
       <Sheet
-        title="Too many places for one e-mail"
+        title="Too many places to send"
         description={`One e-mail holds up to ${MAX_MAIL_LOCATION_COUNT} places, and you selected ${formatInteger(locations.length)}. Send them in smaller groups.`}
         illustration={<IconTile glyph={MailWarning} size={52} tone="warning" />}
         {...visibility}
