@@ -1,24 +1,19 @@
 import type { PointOfInterest } from '@pinfold/services';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressButton, renderApp, type RenderAppOptions } from '../render';
+import { getMap, openTab, pressButton, renderApp, type RenderAppOptions } from '../render';
 
 export const DRAFT_POSITION = { latitude: 45.5, longitude: 10.25 };
 
-// The Map tab has the same label, and comes later.
-function getHomeMap() {
-  return screen.getAllByLabelText('Map')[0];
-}
-
 export async function openDraftEditor(options?: RenderAppOptions) {
   const app = await renderApp(options);
-  await act(async () => fireEvent(getHomeMap(), 'longPress', DRAFT_POSITION));
+  await act(async () => fireEvent(getMap(), 'longPress', DRAFT_POSITION));
   return app;
 }
 
 export async function openPrefilledEditor(fields: Partial<PointOfInterest>) {
   const app = await renderApp();
   const pointOfInterest = { name: 'Kiosk', coordinates: DRAFT_POSITION, ...fields };
-  fireEvent(getHomeMap(), 'pointOfInterestPress', pointOfInterest);
+  fireEvent(getMap(), 'pointOfInterestPress', pointOfInterest);
   await pressButton('Add to my locations');
   return app;
 }

@@ -8,7 +8,7 @@ import {
   queueOversizedImage,
   queueUnreadableImage,
 } from '@pinfold/test/capture';
-import { setImmediate as flushPromises } from 'node:timers/promises';
+import { flushPromises } from '@pinfold/test/sync';
 import { createCoverDraft } from './createCoverDraft';
 
 function openDraft() {

@@ -95,7 +95,7 @@ export function LocationEditor({
             <CoverField
               draft={coverDraft}
               state={coverState}
-              storedPhotoId={baseLocation?.coverPhotoId ?? null}
+              locationId={baseLocation?.id ?? null}
             />
           </View>
           <AddressField form={form} fieldFocus={fieldFocus} />

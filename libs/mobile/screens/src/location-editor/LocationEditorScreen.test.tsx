@@ -2,6 +2,7 @@ import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import {
   DRAFT_POSITION,
   fillField,
+  openAddMenu,
   openDraftEditor,
   openStoredEditor,
   saveLocation,
@@ -86,6 +87,19 @@ describe('a new location', () => {
 
   it('leads back from Detail to the map', async () => {
     await openDraftEditor();
+    await saveLocation();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Add a place' })).toBeOnTheScreen();
+  });
+
+  it('leads back from Detail past Address Search', async () => {
+    const { api } = await openAddMenu();
+    api.geocoderResults = [{ ...DRAFT_POSITION, title: 'Navy Pier', subtitle: 'Chicago' }];
+    await pressInSheet(/Search address/);
+    await fillField('Street, shop or landmark', 'navy');
+    await pressButton(/Navy Pier/);
     await saveLocation();
 
     await pressButton('Back');

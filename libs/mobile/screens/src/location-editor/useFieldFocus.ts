@@ -1,6 +1,6 @@
 import { spacing } from '@pinfold/ui';
-import { createRef, useState, type RefObject } from 'react';
-import type { ScrollView, TextInput, View } from 'react-native';
+import { createRef, useEffect, useState, type RefObject } from 'react';
+import { Keyboard, type ScrollView, type TextInput, type View } from 'react-native';
 
 /** In the order in which the editor shows them. */
 export const TEXT_FIELD_NAMES = [
@@ -25,12 +25,15 @@ export interface FieldFocus {
   scrollToView: (view: Pick<View, 'measureLayout'> | null) => void;
   /** Also scrolls to the field, which focus alone does not do for one that is already focused. */
   focusField: (name: TextFieldName) => void;
+  /** Repeats the scroll of `focusField`, if its field still has the focus. */
+  repeatScroll: () => void;
 }
 
 function createFieldFocus(): FieldFocus {
   const scrollViewRef = createRef<ScrollView>();
   const contentRef = createRef<View>();
   const inputs = new Map<TextFieldName, TextInput | null>();
+  let requestedInput: TextInput | null = null;
 
   function scrollToView(view: Pick<View, 'measureLayout'> | null): void {
     if (contentRef.current !== null) {
@@ -41,9 +44,15 @@ function createFieldFocus(): FieldFocus {
   }
 
   function focusField(name: TextFieldName): void {
-    const input = inputs.get(name) ?? null;
-    input?.focus();
-    scrollToView(input);
+    requestedInput = inputs.get(name) ?? null;
+    requestedInput?.focus();
+    scrollToView(requestedInput);
+  }
+
+  function repeatScroll(): void {
+    if (requestedInput?.isFocused()) {
+      scrollToView(requestedInput);
+    }
   }
 
   return {
@@ -52,9 +61,18 @@ function createFieldFocus(): FieldFocus {
     registerInput: (name, input) => void inputs.set(name, input),
     scrollToView,
     focusField,
+    repeatScroll,
   };
 }
 
 export function useFieldFocus(): FieldFocus {
-  return useState(createFieldFocus)[0];
+  const [fieldFocus] = useState(createFieldFocus);
+
+  // The last fields can scroll clear of the keyboard, with their errors, only once it has opened.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', fieldFocus.repeatScroll);
+    return () => subscription.remove();
+  }, [fieldFocus]);
+
+  return fieldFocus;
 }

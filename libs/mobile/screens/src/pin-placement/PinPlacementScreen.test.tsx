@@ -16,14 +16,14 @@ async function openPinPlacement(option = /From photo/) {
   return app;
 }
 
-function getMap() {
+function getPlacementMap() {
   return screen.getByLabelText('Map for placing the pin');
 }
 
 it('starts at the mapCamera setting', async () => {
   await openPinPlacement();
 
-  expect(getMap()).toHaveProp('camera', MAP_CAMERA);
+  expect(getPlacementMap()).toHaveProp('camera', MAP_CAMERA);
 });
 
 it.each([
@@ -32,7 +32,7 @@ it.each([
 ])('passes the position of a %s event to the editor', async (eventName, event) => {
   await openPinPlacement();
 
-  await fireEventAsync(getMap(), eventName, event);
+  await fireEventAsync(getPlacementMap(), eventName, event);
   await pressButton('Use this spot');
 
   expect(screen.getByPlaceholderText('Place at 45.600000, 10.300000')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ it('moves to the device position on request', async () => {
 
   await pressButton('Show my position');
 
-  expect(getMap().props.camera.center).toEqual(FAKE_POSITION);
+  expect(getPlacementMap().props.camera.center).toEqual(FAKE_POSITION);
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import type { CoverDraft, CoverDraftState } from '@pinfold/features/capture';
+import { useLocation } from '@pinfold/features/catalog';
 import { usePermissionRefusal } from '@pinfold/features/permissions';
 import { useServices } from '@pinfold/services';
 import {
@@ -23,13 +24,15 @@ import { ImageErrorNotice } from './ImageErrorNotice';
 interface CoverFieldProps {
   draft: CoverDraft;
   state: CoverDraftState;
-  storedPhotoId: string | null;
+  /** Null for a new location. */
+  locationId: string | null;
 }
 
-export function CoverField({ draft, state, storedPhotoId }: CoverFieldProps): ReactElement {
+export function CoverField({ draft, state, locationId }: CoverFieldProps): ReactElement {
   const styles = useStyles();
   const { ImageDropTarget } = useServices();
   const { isTablet } = useScreenLayout();
+  const storedPhotoId = useLocation(locationId)?.coverPhotoId ?? null;
   const cameraPermission = usePermissionRefusal('camera');
   const [isHovering, setIsHovering] = useState(false);
 
