@@ -14,7 +14,8 @@ export interface Angle {
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
 const SECONDS = `(?: ?[':] ?| )${NUMBER}(?: ?")?`;
 const MINUTES = `(?: ?[°:] ?| )${NUMBER}(?:${SECONDS}| ?')?`;
-const DEGREES = `${NUMBER}(?:${MINUTES}| ?°)?`;
+// 0030N is the packed form of 0°30', and must not read as 30°.
+const DEGREES = String.raw`(?!0\d{3})${NUMBER}(?:${MINUTES}| ?°)?`;
 const ANGLE = new RegExp(`^(?:(LAT|LON) )?(?:([NSEW]):? ?)?([+-])?${DEGREES}(?: ?([NSEW]))?$`);
 
 const AXIS_BY_MARKER: Record<string, Axis> = {

@@ -20,12 +20,17 @@ const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
   // 41D24M13S: only after D and M does S mean seconds rather than south.
   [/(\d)D ?(\d+)M ?([\d.,]+)S(?= ?[NSEW])/g, `$1°$2'$3"`],
   [/(\d)D(?= ?[\d.,]+')/g, '$1°'],
+  // Nautical forms: 48°51'.5N, and 48-51-30N.
+  [/(\d)([°'"])(\.\d+)/g, '$1$3$2'],
+  [/(\d)-(?=(?:\d+-)?[\d.]+ ?[NSEW])/g, '$1:'],
   [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
   [/["']?LAT(?:ITUDE)?["'.]? ?[:=]? ?/g, 'LAT '],
   [/["']?(?:LON(?:G(?:ITUDE)?)?|LNG)["'.]? ?[:=]? ?/g, 'LON '],
   [/(LAT|LON) ["']([^"']*)["']/g, '$1 $2'],
   // A caption for the whole pair, such as "GPS coordinates:" or "Lat/Long".
   [/^(?:(?:GPS|GEO|COORD(?:INATE)?S|LOCATION|POSITION|LAT [/,&]? ?LON) ?[:=]? ?)+/, ''],
+  // The viewport, cut out of a Google link.
+  [/^@(.+?)(?:,[\d.]+Z)?$/, '$1'],
   [/[ .,;]+$/, ''],
   [/^[([{<"'] ?(.*?) ?[)\]}>"']$/, '$1'],
 ];

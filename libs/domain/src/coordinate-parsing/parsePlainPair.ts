@@ -4,8 +4,8 @@ import { createFailure, type CoordinatePairResult } from './parseResult';
 
 type AnglePair = [first: Angle, second: Angle];
 
-// Next to a hemisphere the separator may be empty: N37°34.777E126°58.622.
-const SEPARATORS = / ?[,;/|&·•] *| |(?=[NSEW])|(?<=[NSEW])/g;
+// Next to a hemisphere or after seconds, the separator may be empty: N37°34.777E126°58.622.
+const SEPARATORS = / ?[,;/|&·•] *| |(?=[NSEW])|(?<=[NSEW"])/g;
 const TWO_SPACED_NUMBERS = /^[+-]?\d+ [\d.,]+$/;
 // In 4,11,23,37 nothing tells decimal commas from list commas. In 48,8584,2,2945 the lengths do.
 const SHORT_NUMBER_LIST = /^-?\d+,\d{1,2},-?\d+,\d{1,2}$/;
