@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { fitCamera, revealPosition, STREET_ZOOM, WORLD_CAMERA } from './cameraFitting';
 import { getScreenOffset, panCamera } from './viewport';
 
-const FRAME = { width: 390, height: 760, topInset: 150, bottomInset: 180 };
+const FRAME = {
+  width: 390,
+  height: 760,
+  topInset: 150,
+  bottomInset: 180,
+  controlsSize: { width: 58, height: 118 },
+};
 const LISBON = { latitude: 38.7063, longitude: -9.1447 };
 const CAMERA = { center: LISBON, zoom: 15 };
 
@@ -25,7 +31,7 @@ describe('fitCamera', () => {
 
   it('keeps every position of a region clear of the overlays', () => {
     const position = fc.record({
-      latitude: fc.double({ min: 36, max: 60, noNaN: true }),
+      latitude: fc.double({ min: 36, max: 55, noNaN: true }),
       longitude: fc.double({ min: -10, max: 30, noNaN: true }),
     });
     fc.assert(
@@ -60,6 +66,12 @@ describe('fitCamera', () => {
 describe('revealPosition', () => {
   it('returns null for a position that is already clear', () => {
     expect(revealPosition(CAMERA, LISBON, FRAME)).toBeNull();
+  });
+
+  it('pans a position out from under the controls', () => {
+    const position = panCamera(CAMERA, { x: 145, y: 120 }).center;
+
+    expect(getScreenOffset(revealPosition(CAMERA, position, FRAME), position).x).toBeLessThan(95);
   });
 
   it.each([

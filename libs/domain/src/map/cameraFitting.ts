@@ -16,6 +16,8 @@ const SAMPLE_COUNT = 12;
 export interface MapFrame extends MapSize {
   topInset: number;
   bottomInset: number;
+  /** The buttons in the right corner above `bottomInset`. */
+  controlsSize: MapSize;
 }
 
 /** `offsetY` is the distance of the area's center below the map's. */
@@ -61,12 +63,13 @@ export function fitCamera(
   if (positions.length === 0) {
     return WORLD_CAMERA;
   }
-  const area = getClearArea(frame);
+  const fitFrame = { ...frame, bottomInset: frame.bottomInset + frame.controlsSize.height };
+  const area = getClearArea(fitFrame);
   let camera = getTightestCamera(positions, area);
   if (camera.zoom < MIN_ZOOM) {
     camera = getTightestCamera(findDensestGroup(positions, area), area);
   }
-  return centerCamera(camera.center, clamp(camera.zoom, MIN_ZOOM, maxZoom), frame);
+  return centerCamera(camera.center, clamp(camera.zoom, MIN_ZOOM, maxZoom), fitFrame);
 }
 
 /** Pans as little as it takes to bring `position` clear of the overlays; null if it already is. */
@@ -77,7 +80,10 @@ export function revealPosition(
 ): MapCamera | null {
   const { width, height, offsetY } = getClearArea(frame);
   const offset = getScreenOffset(camera, position);
-  const x = offset.x - clamp(offset.x, -width / 2, width / 2);
-  const y = offset.y - clamp(offset.y, offsetY - height / 2, offsetY + height / 2);
-  return Math.hypot(x, y) < 1 ? null : panCamera(camera, { x, y });
+  const bottom = offsetY + height / 2;
+  const clearY = clamp(offset.y, bottom - height, bottom);
+  const isBesideControls = clearY > bottom - frame.controlsSize.height;
+  const right = width / 2 - (isBesideControls ? frame.controlsSize.width : 0);
+  const pan = { x: offset.x - clamp(offset.x, -width / 2, right), y: offset.y - clearY };
+  return Math.hypot(pan.x, pan.y) < 1 ? null : panCamera(camera, pan);
 }

@@ -2,7 +2,13 @@ import { buildLocation } from '@pinfold/test/builders';
 import { getExpansionCamera } from './clusterExpansion';
 import { clusterLocations, getIndexArea } from './clusters';
 
-const FRAME = { width: 390, height: 760, topInset: 150, bottomInset: 0 };
+const FRAME = {
+  width: 390,
+  height: 760,
+  topInset: 150,
+  bottomInset: 0,
+  controlsSize: { width: 58, height: 118 },
+};
 
 function buildPair(longitudeDelta) {
   return [0, longitudeDelta].map((longitude) => buildLocation({ longitude }));

@@ -16,10 +16,10 @@ export function getExpansionCamera(
 ): MapCamera | null {
   const { center, width, height } = getBounds(positions);
   const separationZoom = Math.ceil(getZoomForLength(Math.max(width, height), CLUSTER_RADIUS));
-  const zoom = Math.max(
-    fitCamera(positions, frame, BLOCK_ZOOM).zoom,
-    separationZoom,
-    getIndexZoom(currentZoom) + 1,
-  );
-  return zoom > MAX_ZOOM ? null : centerCamera(center, zoom, frame);
+  const minZoom = Math.max(separationZoom, getIndexZoom(currentZoom) + 1);
+  if (minZoom > MAX_ZOOM) {
+    return null;
+  }
+  const fittedCamera = fitCamera(positions, frame, BLOCK_ZOOM);
+  return fittedCamera.zoom >= minZoom ? fittedCamera : centerCamera(center, minZoom, frame);
 }

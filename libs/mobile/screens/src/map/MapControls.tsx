@@ -15,11 +15,12 @@ import { AddMenu } from '../add-menu/AddMenu';
 import { usePositionRequest } from '../permissions/usePositionRequest';
 
 interface MapControlsProps {
+  isHidden: boolean;
   onPositionFound: (position: Coordinates) => void;
 }
 
 /** The locate-me and "+" buttons. */
-export function MapControls({ onPositionFound }: MapControlsProps): ReactElement {
+export function MapControls({ isHidden, onPositionFound }: MapControlsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const addMenu = useSheetState();
@@ -34,7 +35,7 @@ export function MapControls({ onPositionFound }: MapControlsProps): ReactElement
 
   return (
     <>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isHidden && styles.hidden]}>
         <View>
           <IconButton
             label="Show my position"
@@ -64,11 +65,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'flex-end',
     alignItems: 'center',
     gap: 14,
-    marginTop: 'auto',
     padding: spacing.lg,
     paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   progress: {
     position: 'absolute',
     inset: 0,

@@ -72,7 +72,7 @@ function MapMessage({ catalog, selectedCategory }: MapMessageProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6, pointerEvents: 'box-none' },
+  header: { gap: 6, marginBottom: 'auto', pointerEvents: 'box-none' },
   message: { maxWidth: 400, marginHorizontal: spacing.lg },
   emptyHint: { marginTop: spacing.sm },
   notice: { borderRadius: radii.field, boxShadow: shadows.floating },

@@ -1,5 +1,6 @@
 import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import {
+  FakeMapView,
   getMap,
   openTab,
   pressAndroidBackButton,
@@ -78,7 +79,7 @@ describe('preview card', () => {
   it('raises the provider’s logo', async () => {
     await openCard();
 
-    expect(getMap().parent.parent.props.attributionInset).toBeGreaterThan(150);
+    expect(screen.UNSAFE_getByType(FakeMapView).props.attributionInset).toBeGreaterThan(150);
   });
 
   it('closes on a press on the map', async () => {

@@ -112,7 +112,10 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
             selectedCategory={selection.category}
             onLayout={layout.onHeaderLayout}
           />
-          <MapControls onPositionFound={handlePositionFound} />
+          <MapControls
+            isHidden={!isTablet && selection.spotLocations !== undefined}
+            onPositionFound={handlePositionFound}
+          />
           {!isTablet && card}
         </View>
       </View>

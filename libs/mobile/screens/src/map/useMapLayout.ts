@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 export const SIDE_PANEL_WIDTH = 360;
 
+const CONTROLS_SIZE = { width: 58, height: 118 };
 const ESTIMATED_CARD_HEIGHT = 168;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
@@ -46,6 +47,7 @@ export function useMapLayout(): MapLayout {
     height: mapSize?.height ?? screen.height - insets.bottom - sizes.tabBar,
     topInset: headerSize?.height ?? insets.top + spacing.lg + sizes.field + sizes.touchTarget,
     bottomInset: 0,
+    controlsSize: CONTROLS_SIZE,
   };
   const cardInset = isTablet ? 0 : (cardSize?.height ?? ESTIMATED_CARD_HEIGHT) + spacing.md;
 

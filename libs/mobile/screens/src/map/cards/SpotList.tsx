@@ -2,9 +2,12 @@ import { formatCount, sortByName, type Location } from '@pinfold/domain';
 import { spacing, Text, useAnnouncement } from '@pinfold/ui';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { LocationRow } from '../../components/LocationRow';
 import { cardStyles } from './cardStyles';
 import { CloseButton } from './CloseButton';
+
+const MAX_HEIGHT_FRACTION = 0.31;
 
 interface SpotListProps {
   locations: readonly Location[];
@@ -14,6 +17,7 @@ interface SpotListProps {
 
 /** The locations of a cluster that no zoom separates. */
 export function SpotList({ locations, onLocationPress, onClose }: SpotListProps): ReactElement {
+  const { height } = useSafeAreaFrame();
   const sortedLocations = useMemo(() => sortByName(locations), [locations]);
   const title = `${formatCount(locations.length, 'place')} here`;
   useAnnouncement(title);
@@ -30,7 +34,7 @@ export function SpotList({ locations, onLocationPress, onClose }: SpotListProps)
         data={sortedLocations}
         renderItem={({ item }) => <LocationRow location={item} onPress={onLocationPress} />}
         alwaysBounceVertical={false}
-        style={styles.list}
+        style={[styles.list, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
       />
     </>
   );
@@ -38,6 +42,5 @@ export function SpotList({ locations, onLocationPress, onClose }: SpotListProps)
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.xs },
-  // Three and a half rows, so that a longer list shows that it scrolls.
-  list: { maxHeight: 259, marginBottom: spacing.sm },
+  list: { marginBottom: spacing.sm },
 });

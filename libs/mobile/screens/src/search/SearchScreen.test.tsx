@@ -1,0 +1,95 @@
+import { buildLocation } from '@pinfold/test/builders';
+import { pressButton, renderApp } from '@pinfold/test/render';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const LOCATIONS = [
+  buildLocation({ name: 'Harbour Café' }),
+  buildLocation({ name: 'Grilled sardines', infoText: 'two streets up from the harbour' }),
+  buildLocation({ name: 'Tile museum' }),
+];
+
+async function searchFor(query, locations = LOCATIONS) {
+  const app = await renderApp({ locations });
+  await pressButton('Search places or addresses');
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  return app;
+}
+
+it('lists the newest locations before anything is typed', async () => {
+  await searchFor('');
+
+  expect(screen.getByText('Tile museum')).toBeOnTheScreen();
+});
+
+it('explains an empty catalog', async () => {
+  await searchFor('', []);
+
+  expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
+});
+
+it('lists only the matches', async () => {
+  await searchFor('cafe');
+
+  expect(screen.getByText('Harbour Café')).toBeOnTheScreen();
+  expect(screen.queryByText('Tile museum')).toBeNull();
+});
+
+it('quotes the note that matched', async () => {
+  await searchFor('harb');
+
+  expect(screen.getByText('Note: two streets up from the harbour')).toBeOnTheScreen();
+});
+
+it('says so when nothing matches', async () => {
+  await searchFor('zebra');
+
+  expect(screen.getByText('None of your places match')).toBeOnTheScreen();
+});
+
+it('mounts few rows of many matches', async () => {
+  await searchFor(
+    'park',
+    Array.from({ length: 500 }, () => buildLocation({ name: 'Parking' })),
+  );
+
+  expect(screen.getAllByText('Parking').length).toBeLessThan(30);
+});
+
+it('shows a pressed result on the map', async () => {
+  await searchFor('tile');
+
+  await pressButton(/Tile museum/);
+
+  expect(screen.getByLabelText('Tile museum')).toBeOnTheScreen();
+});
+
+it('sends nothing to the server', async () => {
+  const { api } = await searchFor('harb');
+
+  await pressButton('Cancel');
+
+  expect(api.requests).toEqual([]);
+});
+
+it.each(['45.5, 10.25', 'https://www.google.com/maps?q=45.5,10.25'])(
+  'saves a location at the pasted position %s',
+  async (text) => {
+    const { readStorage } = await searchFor(text, []);
+
+    await pressButton(/Add a place here/);
+    await pressButton('Save');
+
+    expect(readStorage().locations).toMatchObject([
+      { latitude: 45.5, longitude: 10.25, source: 'coordinates' },
+    ]);
+  },
+);
+
+it.each([
+  ['https://maps.app.goo.gl/abc123', /A short link doesn’t show where the place is/],
+  ['95.5, 100.5', /Latitude must be between −90 and 90/],
+])('names the fault in %s', async (text, expectedMessage) => {
+  await searchFor(text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
