@@ -38,6 +38,15 @@ body,
   scrollbar-width: none;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. In a browser the navigator removes it, which makes
+ * a list measure its rows as 0 points high and render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .mail-text {
   white-space: pre-wrap;
   overflow-wrap: anywhere;

@@ -26,7 +26,6 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       moduleTypes,
       checks: { bundlerTimings: false },
-      experimental: { attachDebugInfo: 'simple' },
     },
   },
 }));
