@@ -59,6 +59,7 @@ def test_page_omits_a_store_without_a_url(client, settings):
         ("/import/", "/import"),
         ("/import%23eyJ2-_", "/import#eyJ2-_"),
         ("/import/%23eyJ2", "/import#eyJ2"),
+        ("/import%23ey%0D%0AJ2", "/import#ey%0D%0AJ2"),
     ],
 )
 def test_altered_link_redirects_to_the_page(client, path, expected_location):
