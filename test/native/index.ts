@@ -1,0 +1,2 @@
+export * from './fakeFileSystem';
+export * from './fakeNativeMaps';
