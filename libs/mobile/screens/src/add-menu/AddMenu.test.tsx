@@ -69,7 +69,7 @@ describe('From photo', () => {
 
     await pressInSheet('Choose another photo');
 
-    expect(screen.getByText('45.500000, 10.250000')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Edit coordinates, 45.500000, 10.250000')).toBeOnTheScreen();
   });
 
   it('leaves no file when the sheet is dismissed', async () => {

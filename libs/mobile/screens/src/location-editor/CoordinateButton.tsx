@@ -17,13 +17,20 @@ import { CoordinateSheet } from '../coordinate-entry/CoordinateSheet';
 
 interface CoordinateButtonProps {
   coordinates: Coordinates;
+  /** Follows decimal coordinates. Degrees, minutes and seconds leave no room for it. */
+  hint?: string;
   onChange: (coordinates: Coordinates) => void;
 }
 
 /** A label above a map that shows the pin's coordinates, and lets the user type them. */
-export function CoordinateButton({ coordinates, onChange }: CoordinateButtonProps): ReactElement {
+export function CoordinateButton({
+  coordinates,
+  hint,
+  onChange,
+}: CoordinateButtonProps): ReactElement {
   const styles = useStyles();
-  const label = formatCoordinates(coordinates, useSetting('coordinateFormat'));
+  const coordinateFormat = useSetting('coordinateFormat');
+  const label = formatCoordinates(coordinates, coordinateFormat);
   const sheet = useSheetState();
 
   return (
@@ -34,10 +41,13 @@ export function CoordinateButton({ coordinates, onChange }: CoordinateButtonProp
         style={styles.target}
       >
         <View style={styles.pill}>
+          <Icon glyph={Pencil} size={13} color="primary" />
           <Text variant="footnote" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
             {label}
+            {hint && coordinateFormat === 'decimal' && (
+              <Text variant="footnote" color="textSecondary">{` · ${hint}`}</Text>
+            )}
           </Text>
-          <Icon glyph={Pencil} size={13} color="primary" />
         </View>
       </Touchable>
       <CoordinateSheet coordinates={coordinates} onSubmit={onChange} {...sheet.visibility} />
@@ -52,8 +62,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: 5,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },

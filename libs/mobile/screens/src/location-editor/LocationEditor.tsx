@@ -20,6 +20,9 @@ import { useLocationForm } from './useLocationForm';
 import { useSaveLocation } from './useSaveLocation';
 import { useScreenRemoval } from './useScreenRemoval';
 
+const NEW_LOCATION_TITLES = { screen: 'New place', discard: 'Discard this place?' };
+const STORED_LOCATION_TITLES = { screen: 'Edit place', discard: 'Discard your changes?' };
+
 interface LocationEditorProps {
   /** The record as the editor opened it; null for a new location. */
   baseLocation: Location | null;
@@ -36,6 +39,7 @@ export function LocationEditor({
   initialCover,
 }: LocationEditorProps): ReactElement {
   const isNewLocation = baseLocation === null;
+  const titles = isNewLocation ? NEW_LOCATION_TITLES : STORED_LOCATION_TITLES;
   const navigation = useAppNavigation();
   const form = useLocationForm(initialValues);
   const fieldFocus = useFieldFocus();
@@ -73,8 +77,7 @@ export function LocationEditor({
   return (
     <Screen>
       <EditorBar
-        title={isNewLocation ? 'New place' : 'Edit place'}
-        submitLabel={isWaitingForCover ? 'Saving…' : 'Save'}
+        title={isWaitingForCover ? 'Saving…' : titles.screen}
         isSubmitDisabled={isWaitingForCover}
         onCancel={navigation.goBack}
         onSubmit={submitForm}
@@ -111,10 +114,7 @@ export function LocationEditor({
           <FavoriteField form={form} />
         </View>
       </ScreenScrollView>
-      <DiscardSheet
-        title={isNewLocation ? 'Discard this place?' : 'Discard your changes?'}
-        guard={guard}
-      />
+      <DiscardSheet title={titles.discard} guard={guard} />
     </Screen>
   );
 }

@@ -122,7 +122,7 @@ describe('Save during a resize', () => {
     await saveDuringResize();
 
     expect(screen.getByRole('progressbar', { name: 'Preparing the photo…' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Saving…' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Saving…' })).toBeOnTheScreen();
   });
 
   it('stores the location with the cover once it is ready', async () => {

@@ -15,11 +15,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageGlyph from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { REFUSAL_TEXTS } from '../../permissions/permissionTexts';
 import { DropOverlay, ProgressOverlay } from './CoverOverlays';
 import { CoverPreview } from './CoverPreview';
 import { ImageErrorNotice } from './ImageErrorNotice';
+
+const MIN_BUTTON_WIDTH = 124;
 
 interface CoverFieldProps {
   draft: CoverDraft;
@@ -35,6 +37,9 @@ export function CoverField({ draft, state, locationId }: CoverFieldProps): React
   const storedPhotoId = useLocation(locationId)?.coverPhotoId ?? null;
   const cameraPermission = usePermissionRefusal('camera');
   const [isHovering, setIsHovering] = useState(false);
+  // Equal widths, which wrap into a column when the text is large.
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
 
   return (
     <View style={styles.field}>
@@ -57,7 +62,7 @@ export function CoverField({ draft, state, locationId }: CoverFieldProps): React
               variant="tonal"
               isDisabled={state.isImporting}
               onPress={draft.pickImage}
-              style={styles.button}
+              style={buttonStyle}
             />
             <Button
               label="Take photo"
@@ -65,7 +70,7 @@ export function CoverField({ draft, state, locationId }: CoverFieldProps): React
               variant="tonal"
               isDisabled={cameraPermission.isRefused || state.isImporting}
               onPress={draft.takePhoto}
-              style={styles.button}
+              style={buttonStyle}
             />
           </View>
           {isTablet && (
@@ -101,6 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   hint: { textAlign: 'center' },
 }));

@@ -21,7 +21,7 @@ export function ContactFields(fieldProps: FormFieldProps): ReactElement {
       <FormTextField
         name="phone"
         label="Phone"
-        placeholder="+44 20 7946 0000"
+        placeholder="Number, with country code"
         keyboardType="phone-pad"
         returnKeyType="next"
         submitBehavior="submit"

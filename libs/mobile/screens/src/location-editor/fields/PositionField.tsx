@@ -41,7 +41,7 @@ export function PositionField({ form, isNewLocation }: PositionFieldProps): Reac
         style={{ height: isTablet ? MAP_HEIGHTS.tablet : MAP_HEIGHTS.phone }}
       >
         <View style={styles.overlay}>
-          <CoordinateButton coordinates={coordinates} onChange={movePin} />
+          <CoordinateButton coordinates={coordinates} hint="drag to adjust" onChange={movePin} />
         </View>
       </PositionMap>
       {isNewLocation && <SimilarLocationNotice coordinates={coordinates} />}
