@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { failStorageWrites, openTab, pressButton, setPositionResult, type Scene } from '../support';
+import {
+  createEmailAddress,
+  failStorageWrites,
+  openTab,
+  pressButton,
+  setPositionResult,
+  type OpenDevice,
+  type Scene,
+} from '../support';
 import {
   buildCategoryDevice,
   openCategory,
@@ -8,9 +16,11 @@ import {
   startCategoryDrag,
   swipeCategory,
 } from '../support/categorySteps';
+import { signIn, waitForText } from '../support/syncSteps';
 
 const DEMO_DEVICE = { seed: 'demo' } as const;
-const LONG_NAME = 'Wonderful weekend walks with the grandma';
+const BOOKSHOPS_DEVICE = buildCategoryDevice({ name: 'Bookshops', iconKey: 'book' }, 2);
+const LONG_NAME = 'Wonderful weekend walks with the toddler';
 const LONG_NAME_DEVICE = buildCategoryDevice(
   { name: LONG_NAME, iconKey: 'walk', isVisibleOnMap: false },
   3,
@@ -32,6 +42,18 @@ async function openMovePicker(page: Page) {
 async function searchIcons(page: Page, query: string) {
   await openNewCategory(page, 'Swimming spots');
   await page.getByRole('searchbox', { name: 'Search icons' }).fill(query);
+}
+
+async function deleteRemotelyWhileEditing(page: Page, openDevice: OpenDevice) {
+  const email = createEmailAddress();
+  await signIn(page, email);
+  await openCategory(page, 'Bookshops');
+  await pressButton(page, 'Edit');
+  const tablet = await openDevice();
+  await signIn(tablet, email);
+  await openDeletionSheet(tablet);
+  await pressButton(tablet, 'Delete category');
+  await waitForText(page, 'Deleted on another device');
 }
 
 const listScenes: Scene[] = [
@@ -94,6 +116,7 @@ const editorScenes: Scene[] = [
       await pressButton(page, 'Save');
     },
   },
+  { name: 'category-editor-deleted', device: BOOKSHOPS_DEVICE, setUp: deleteRemotelyWhileEditing },
   {
     name: 'category-editor-discard',
     setUp: async (page) => {
@@ -112,6 +135,14 @@ const categoryScenes: Scene[] = [
       await selectOption(page, sortLabel);
     },
   })),
+  {
+    name: 'category-deleted',
+    device: BOOKSHOPS_DEVICE,
+    setUp: async (page, openDevice) => {
+      await deleteRemotelyWhileEditing(page, openDevice);
+      await pressButton(page, 'Cancel');
+    },
+  },
   {
     name: 'category-locating',
     device: DEMO_DEVICE,

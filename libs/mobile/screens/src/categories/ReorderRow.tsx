@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  draggedRow: { zIndex: 1, backgroundColor: colors.surfaceRaised, boxShadow: shadows.floating },
+  draggedRow: { zIndex: 1, backgroundColor: colors.primaryContainer, boxShadow: shadows.floating },
   content: { flex: 1 },
   handle: { width: 56, alignItems: 'center', justifyContent: 'center' },
 }));

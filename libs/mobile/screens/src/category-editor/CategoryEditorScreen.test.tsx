@@ -1,7 +1,10 @@
+import { deleteCategory, endUndoOffer, updateCategories } from '@pinfold/features/catalog';
 import { buildCategory } from '@pinfold/test/builders';
+import { TEST_EMAIL } from '@pinfold/test/fake-api';
 import { openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
+import { openSignedInDevice } from '@pinfold/test/sync';
 import { CATEGORY_ICONS } from '@pinfold/ui';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 async function openNewCategory(options = {}) {
   const app = await renderApp(options);
@@ -10,8 +13,11 @@ async function openNewCategory(options = {}) {
   return app;
 }
 
-async function openStoredCategory(overrides = {}) {
-  const app = await renderApp({ categories: [buildCategory({ name: 'Cafés', ...overrides })] });
+async function openStoredCategory(overrides = {}, options = {}) {
+  const app = await renderApp({
+    categories: [buildCategory({ name: 'Cafés', ...overrides })],
+    ...options,
+  });
   await openTab('Categories');
   await pressButton(/Cafés/);
   await pressButton('Edit');
@@ -117,6 +123,14 @@ describe('the icon grid', () => {
     expect(screen.getAllByRole('radio').length).toBeLessThan(CATEGORY_ICONS.length / 2);
   });
 
+  it('lists a whole group when the search matches its title', async () => {
+    await openNewCategory();
+
+    await enterText('Search icons', 'animals');
+
+    expect(screen.getByLabelText('Turtle')).toBeOnTheScreen();
+  });
+
   it('explains a search without results', async () => {
     await openNewCategory();
 
@@ -153,5 +167,52 @@ describe('a stored category', () => {
     await pressInSheet('Delete category');
 
     expect(screen.getByRole('button', { name: 'Create a category' })).toBeOnTheScreen();
+  });
+});
+
+describe('a category that sync changes while it is edited', () => {
+  async function openAndWriteRemotely(write) {
+    const app = await openStoredCategory({}, { signedInAs: TEST_EMAIL });
+    const tablet = await openSignedInDevice({ server: app.api.server });
+    write(tablet.catalog, tablet.getCategories()[0].id);
+    endUndoOffer(tablet.catalog);
+    await act(async () => {
+      await tablet.sync.syncNow();
+      await jest.advanceTimersByTimeAsync(1000);
+    });
+    return app;
+  }
+
+  it('keeps a remote change to a field that was not edited', async () => {
+    const { readStorage } = await openAndWriteRemotely((catalog, id) =>
+      updateCategories(catalog, [id], { name: 'Coffee' }),
+    );
+    await selectOption('Green');
+
+    await pressButton('Save');
+
+    expect(readStorage().categories).toMatchObject([{ name: 'Coffee', colorHex: '#2E9447' }]);
+  });
+
+  it('reports a remote deletion', async () => {
+    await openAndWriteRemotely(deleteCategory);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Deleted on another device/);
+  });
+
+  it('is created again by Save after a remote deletion', async () => {
+    await openAndWriteRemotely(deleteCategory);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('switch', { name: 'Show Cafés on the map' })).toBeOnTheScreen();
+  });
+
+  it('is shown as deleted after Cancel', async () => {
+    await openAndWriteRemotely(deleteCategory);
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('heading', { name: 'This category was deleted' })).toBeOnTheScreen();
   });
 });

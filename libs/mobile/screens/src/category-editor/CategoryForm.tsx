@@ -38,10 +38,13 @@ export function CategoryForm({ form, isNew }: CategoryFormProps): ReactElement {
     }
   }
 
-  function selectColor(selectedColorHex: string): void {
-    Keyboard.dismiss();
-    setValue('colorHex', selectedColorHex, { shouldDirty: true });
-  }
+  const selectColor = useCallback(
+    (selectedColorHex: string) => {
+      Keyboard.dismiss();
+      setValue('colorHex', selectedColorHex, { shouldDirty: true });
+    },
+    [setValue],
+  );
 
   const selectIcon = useCallback(
     (selectedIconKey: string) => {

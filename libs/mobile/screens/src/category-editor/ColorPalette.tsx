@@ -1,7 +1,7 @@
 import { CATEGORY_COLORS, findCategoryColor, type CategoryColor } from '@pinfold/domain';
 import { Icon, radii, spacing, Touchable } from '@pinfold/ui';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SelectionLabel } from './SelectionLabel';
 import { splitIntoRows } from './splitIntoRows';
@@ -12,7 +12,10 @@ interface ColorPaletteProps {
   onSelect: (colorHex: string) => void;
 }
 
-export function ColorPalette({ selectedColorHex, onSelect }: ColorPaletteProps): ReactElement {
+export const ColorPalette = memo(function ColorPalette({
+  selectedColorHex,
+  onSelect,
+}: ColorPaletteProps): ReactElement {
   const { columnCount, gap } = useGridLayout();
   const selectedColor = findCategoryColor(selectedColorHex);
 
@@ -46,7 +49,7 @@ export function ColorPalette({ selectedColorHex, onSelect }: ColorPaletteProps):
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   palette: { gap: spacing.xs },

@@ -54,7 +54,7 @@ export function CategoryLocations({ category }: { category: DisplayCategory }): 
             description={
               categoryId === null
                 ? 'Places that you save without a category are listed here.'
-                : 'Choose this category when you save a place, or move some here from a list.'
+                : 'Choose this category when you save a place, or move places into it.'
             }
             action={{ label: 'Open the map', onPress: showMap }}
           />

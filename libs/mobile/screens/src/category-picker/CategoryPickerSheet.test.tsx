@@ -1,4 +1,4 @@
-import { buildCategory } from '@pinfold/test/builders';
+import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import { findSheet, openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
 import { screen, within } from '@testing-library/react-native';
 
@@ -72,4 +72,18 @@ it('keeps the selection when the creation is canceled', async () => {
   await pressButton('Cancel');
 
   expect(readStorage().settings.defaultCategoryId).toBe(cafes.id);
+});
+
+it('moves selected locations to a category that is created from the picker', async () => {
+  const { user, readStorage } = await renderApp({ locations: [buildLocation()] });
+  await openTab('Last Added');
+  await pressButton('Select');
+  await pressButton('Select all');
+  await pressButton('Move');
+
+  await pressInSheet('New category');
+  await user.paste(screen.getByLabelText('Name'), 'Saunas');
+  await pressButton('Save');
+
+  expect(readStorage().locations[0].categoryId).toBe(readStorage().categories[0].id);
 });

@@ -36,7 +36,7 @@ describe('searchIcons', () => {
     ['bar', 'Cocktail'],
     ['car park', 'Parking'],
     ['mountain bike', 'Cycling'],
-    ['nice sushi', 'Fish'],
+    ['nice sushi', 'Sushi'],
     ['harbor', 'Harbour'],
   ])('ranks first for %j the icon %s', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);

@@ -1,5 +1,4 @@
 import Barrel from 'lucide-react-native/icons/barrel';
-import Bean from 'lucide-react-native/icons/bean';
 import Beer from 'lucide-react-native/icons/beer';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
 import Citrus from 'lucide-react-native/icons/citrus';
@@ -11,14 +10,15 @@ import Hop from 'lucide-react-native/icons/hop';
 import Martini from 'lucide-react-native/icons/martini';
 import Wine from 'lucide-react-native/icons/wine';
 import { defineIcon } from '../CategoryIcon';
+import { Teapot } from '../customGlyphs';
 
 export const DRINK_ICONS = [
-  defineIcon('coffee', 'Coffee', Coffee, 'cafe, espresso, tea, tearoom, teahouse'),
-  defineIcon('roastery', 'Roastery', Bean, 'roaster, coffee bean'),
+  defineIcon('coffee', 'Coffee', Coffee, 'cafe, espresso, roastery, roaster'),
+  defineIcon('tea', 'Tea', Teapot, 'tearoom, teahouse, teapot, matcha'),
   defineIcon('beer', 'Beer', Beer, 'pub, beer garden, taproom, tavern, pint'),
   defineIcon('brewery', 'Brewery', Hop, 'craft beer, hop, ale'),
   defineIcon('wine', 'Wine', Wine, 'wine bar, tasting, aperitif'),
-  defineIcon('cocktail', 'Cocktail', Martini, 'bar, drink, lounge, speakeasy'),
+  defineIcon('cocktail', 'Cocktail', Martini, 'bar, drink, lounge, speakeasy, dive bar'),
   defineIcon('wine-shop', 'Wine shop', BottleWine, 'bottle, off licence, liquor'),
   defineIcon('vineyard', 'Vineyard', Grape, 'winery, grape, wine'),
   defineIcon('distillery', 'Distillery', Barrel, 'whisky, whiskey, gin, cellar, barrel'),

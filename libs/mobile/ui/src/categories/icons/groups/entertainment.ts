@@ -20,9 +20,9 @@ import Spade from 'lucide-react-native/icons/spade';
 import Speaker from 'lucide-react-native/icons/speaker';
 import Theater from 'lucide-react-native/icons/theater';
 import Ticket from 'lucide-react-native/icons/ticket';
-import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import { defineIcon } from '../CategoryIcon';
+import { Swing } from '../customGlyphs';
 
 export const ENTERTAINMENT_ICONS = [
   defineIcon('music', 'Music', EighthNotes, 'concert, gig, venue'),
@@ -37,7 +37,7 @@ export const ENTERTAINMENT_ICONS = [
   defineIcon('ticket', 'Ticket', Ticket, 'event, attraction, box office'),
   defineIcon('party', 'Party', PartyPopper, 'festival, celebration, fun'),
   defineIcon('carnival', 'Carnival', VenetianMask, 'mask, costume, cabaret'),
-  defineIcon('playground', 'Playground', ToyBrick, 'play, kid, child, children, toy'),
+  defineIcon('playground', 'Playground', Swing, 'play, kid, child, children, swing'),
   defineIcon('funfair', 'Funfair', FerrisWheel, 'fair, ferris wheel, fairground'),
   defineIcon('theme-park', 'Theme park', RollerCoaster, 'amusement park, roller coaster'),
   defineIcon('balloon', 'Balloon', Balloon, 'circus, kid, playground'),

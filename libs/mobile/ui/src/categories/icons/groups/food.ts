@@ -24,7 +24,6 @@ import IceCreamBowl from 'lucide-react-native/icons/ice-cream-bowl';
 import IceCreamCone from 'lucide-react-native/icons/ice-cream-cone';
 import PaperBag from 'lucide-react-native/icons/paper-bag';
 import Pizza from 'lucide-react-native/icons/pizza';
-import Popsicle from 'lucide-react-native/icons/popsicle';
 import Salad from 'lucide-react-native/icons/salad';
 import Sandwich from 'lucide-react-native/icons/sandwich';
 import Shrimp from 'lucide-react-native/icons/shrimp';
@@ -35,6 +34,7 @@ import Vegan from 'lucide-react-native/icons/vegan';
 import Wheat from 'lucide-react-native/icons/wheat';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { defineIcon } from '../CategoryIcon';
+import { Sushi } from '../customGlyphs';
 
 export const FOOD_ICONS = [
   defineIcon('restaurant', 'Restaurant', Utensils, 'dinner, food, eat, eating, lunch'),
@@ -43,15 +43,16 @@ export const FOOD_ICONS = [
   defineIcon('tapas', 'Tapas', HandPlatter, 'buffet, catering, meze, dining'),
   defineIcon('pizza', 'Pizza', Pizza, 'pizzeria, italian, slice'),
   defineIcon('burger', 'Burger', Hamburger, 'hamburger, fast food'),
-  defineIcon('sandwich', 'Sandwich', Sandwich, 'deli, snack, lunch, taco, kebab'),
-  defineIcon('noodles', 'Noodles', BowlChopsticks, 'ramen, asian, chinese, thai, pho'),
-  defineIcon('soup', 'Soup', Soup, 'stew, curry, indian, pasta'),
+  defineIcon('sandwich', 'Sandwich', Sandwich, 'deli, snack, lunch, kebab'),
+  defineIcon('noodles', 'Noodles', BowlChopsticks, 'noodle, ramen, asian, chinese, thai'),
+  defineIcon('soup', 'Soup', Soup, 'stew, curry, indian, pasta, dumpling, pho'),
   defineIcon('salad', 'Salad', Salad, 'healthy, poke, bowl'),
   defineIcon('vegan', 'Vegan', Vegan, 'vegetarian, veggie, plant based'),
-  defineIcon('steak', 'Steak', Beef, 'steakhouse, meat, grill, barbecue, bbq'),
+  defineIcon('steak', 'Steak', Beef, 'steakhouse, meat, grill, beef'),
   defineIcon('chicken', 'Chicken', Drumstick, 'wings, roast, rotisserie'),
   defineIcon('butcher', 'Butcher', Ham, 'ham, charcuterie, meat'),
-  defineIcon('fish', 'Fish', Fish, 'sushi, fishmonger, aquarium, japanese'),
+  defineIcon('sushi', 'Sushi', Sushi, 'japanese, maki, sashimi'),
+  defineIcon('fish', 'Fish', Fish, 'fishmonger, aquarium, chippy'),
   defineIcon('seafood', 'Seafood', Shrimp, 'shrimp, prawn, lobster, oyster'),
   defineIcon('breakfast', 'Breakfast', EggFried, 'brunch, egg'),
   defineIcon('bakery', 'Bakery', Croissant, 'croissant, bread, pastry, baker'),
@@ -71,6 +72,5 @@ export const FOOD_ICONS = [
   defineIcon('dessert', 'Dessert', Dessert, 'pudding, pancake, waffle'),
   defineIcon('chocolate', 'Chocolate', ChocolateBar, 'chocolatier, cocoa'),
   defineIcon('sweets', 'Sweets', Candy, 'candy, confectionery, sweet shop'),
-  defineIcon('avocado', 'Avocado', Avocado, 'mexican, guacamole, brunch'),
-  defineIcon('ice-lolly', 'Ice lolly', Popsicle, 'popsicle, sorbet'),
+  defineIcon('avocado', 'Avocado', Avocado, 'mexican, taco, burrito, brunch'),
 ];

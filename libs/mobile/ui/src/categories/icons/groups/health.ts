@@ -21,7 +21,7 @@ export const HEALTH_ICONS = [
   defineIcon('first-aid', 'First aid', BriefcaseMedical, 'paramedic, ambulance'),
   defineIcon('health', 'Health', HeartPulse, 'defibrillator, physio, therapy'),
   defineIcon('spa', 'Spa', Flower, 'wellness, massage, relax, retreat'),
-  defineIcon('sauna', 'Sauna', Bath, 'bath, hot spring, thermal, onsen, hammam'),
+  defineIcon('sauna', 'Sauna', Bath, 'bath, steam, hammam'),
   defineIcon('hairdresser', 'Hairdresser', Scissors, 'barber, hair, haircut, salon'),
   defineIcon('baby', 'Baby', Baby, 'nursery, daycare, childcare, toddler'),
   defineIcon('accessible', 'Accessible', PersonWheelchair, 'wheelchair, step free'),

@@ -5,7 +5,6 @@ import Groceries from 'lucide-react-native/icons/groceries';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Handbag from 'lucide-react-native/icons/handbag';
 import Jacket from 'lucide-react-native/icons/jacket';
-import Lamp from 'lucide-react-native/icons/lamp';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PerfumeBottle from 'lucide-react-native/icons/perfume-bottle';
@@ -21,6 +20,7 @@ import Sofa from 'lucide-react-native/icons/sofa';
 import Spool from 'lucide-react-native/icons/spool';
 import SportShoe from 'lucide-react-native/icons/sport-shoe';
 import Store from 'lucide-react-native/icons/store';
+import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import Watch from 'lucide-react-native/icons/watch';
 import { defineIcon } from '../CategoryIcon';
 
@@ -42,7 +42,7 @@ export const SHOPPING_ICONS = [
   defineIcon('plants', 'Plant', PlantPot, 'garden centre, houseplant'),
   defineIcon('furniture', 'Furniture', Sofa, 'sofa, interior, homeware'),
   defineIcon('antiques', 'Antique', RockingChair, 'collectible, auction'),
-  defineIcon('lighting', 'Lighting', Lamp, 'lamp, decor'),
+  defineIcon('toys', 'Toy', ToyBrick, 'brick, model, hobby'),
   defineIcon('records', 'Record', Disc3, 'vinyl, album, music shop'),
   defineIcon('electronics', 'Electronics', Smartphone, 'phone, mobile, gadget'),
   defineIcon('hardware', 'Hardware', Hammer, 'diy, tool, workshop'),

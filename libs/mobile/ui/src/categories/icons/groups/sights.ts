@@ -1,5 +1,6 @@
 import Amphora from 'lucide-react-native/icons/amphora';
 import Atom from 'lucide-react-native/icons/atom';
+import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bridge from 'lucide-react-native/icons/bridge';
 import Camera from 'lucide-react-native/icons/camera';
@@ -9,7 +10,6 @@ import Church from 'lucide-react-native/icons/church';
 import Crown from 'lucide-react-native/icons/crown';
 import Dome from 'lucide-react-native/icons/dome';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import Droplets from 'lucide-react-native/icons/droplets';
 import HandsFolded from 'lucide-react-native/icons/hands-folded';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -23,14 +23,21 @@ import SprayCan from 'lucide-react-native/icons/spray-can';
 import Swords from 'lucide-react-native/icons/swords';
 import Tombstone from 'lucide-react-native/icons/tombstone';
 import { defineIcon } from '../CategoryIcon';
+import { Fountain, Obelisk, Pagoda, Ruins, StarOfDavid, Torii } from '../customGlyphs';
 
 export const SIGHT_ICONS = [
-  defineIcon('museum', 'Museum', Landmark, 'landmark, monument, culture, history'),
+  defineIcon('museum', 'Museum', Landmark, 'landmark, culture, history'),
   defineIcon('castle', 'Castle', Castle, 'palace, fort, fortress, chateau'),
-  defineIcon('tower', 'Tower', ChessRook, 'ruin, city wall, medieval'),
+  defineIcon('tower', 'Tower', ChessRook, 'city wall, medieval'),
   defineIcon('church', 'Church', Church, 'cathedral, chapel, abbey, monastery'),
   defineIcon('mosque', 'Mosque', Mosque, 'minaret, masjid'),
-  defineIcon('temple', 'Temple', HandsFolded, 'shrine, synagogue, worship, prayer'),
+  defineIcon('synagogue', 'Synagogue', StarOfDavid, 'jewish, kosher'),
+  defineIcon('temple', 'Temple', Pagoda, 'pagoda, buddhist, hindu'),
+  defineIcon('shrine', 'Shrine', Torii, 'torii, shinto, japan'),
+  defineIcon('worship', 'Worship', HandsFolded, 'prayer, pilgrimage, sacred'),
+  defineIcon('monument', 'Monument', Obelisk, 'obelisk, statue, sculpture'),
+  defineIcon('ruins', 'Ruin', Ruins, 'column, ancient, excavation'),
+  defineIcon('bell', 'Bell', Bell, 'bell tower, belfry, carillon'),
   defineIcon('dome', 'Dome', Dome, 'basilica, parliament, capitol'),
   defineIcon('pyramid', 'Pyramid', Pyramid, 'ancient, wonder, heritage, unesco'),
   defineIcon('archaeology', 'Archaeology', Amphora, 'roman, pottery, ceramic, historic'),
@@ -48,5 +55,5 @@ export const SIGHT_ICONS = [
   defineIcon('battlefield', 'Battlefield', Swords, 'battle, sword, fencing'),
   defineIcon('science', 'Science', Atom, 'physics, discovery, technology'),
   defineIcon('planetarium', 'Planetarium', Orbit, 'planet, orbit, astronomy'),
-  defineIcon('fountain', 'Fountain', Droplets, 'well, splash, water'),
+  defineIcon('fountain', 'Fountain', Fountain, 'well, splash, water'),
 ];

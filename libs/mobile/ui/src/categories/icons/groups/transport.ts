@@ -45,7 +45,7 @@ export const TRANSPORT_ICONS = [
   defineIcon('cable-car', 'Cable car', CableCar, 'gondola, ski lift, funicular'),
   defineIcon('motorbike', 'Motorbike', Motorbike, 'motorcycle, biker'),
   defineIcon('moped', 'Moped', Moped, 'delivery, scooter'),
-  defineIcon('scooter', 'Scooter', Scooter, 'kick scooter, skatepark'),
+  defineIcon('scooter', 'Scooter', Scooter, 'kick scooter'),
   defineIcon('racetrack', 'Racetrack', SteeringWheel, 'karting, racing, motorsport'),
   defineIcon('truck', 'Truck', Truck, 'lorry, freight, removals'),
   defineIcon('roadworks', 'Roadworks', TrafficCone, 'traffic, cone, diversion'),

@@ -15,7 +15,7 @@ import { defineIcon } from '../CategoryIcon';
 export const TRAVEL_ICONS = [
   defineIcon('bed', 'Bed', BedDouble, 'stay, sleep, accommodation, guesthouse, hotel'),
   defineIcon('hotel', 'Hotel', Hotel, 'motel, resort, inn'),
-  defineIcon('hostel', 'Hostel', BedSingle, 'dorm, bunk, hut, cabin'),
+  defineIcon('hostel', 'Hostel', BedSingle, 'dorm, bunk, backpacker'),
   defineIcon('reception', 'Reception', ConciergeBell, 'concierge, lobby, check in'),
   defineIcon('caravan', 'Caravan', Caravan, 'motorhome, rv, trailer, camping'),
   defineIcon('camper', 'Camper van', Van, 'campervan, van, vanlife, minibus'),
