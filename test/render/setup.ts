@@ -9,6 +9,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./Fake
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('./fakeBackHandler'),
 );
+// Testing Library replaces the fake clock on import, so the scheduler would keep dead timers.
+jest.mock('scheduler', () => {
+  jest.useRealTimers();
+  const scheduler = jest.requireActual('scheduler');
+  jest.useFakeTimers();
+  return scheduler;
+});
 
 setUpTests();
 // React captures a stack for each element that it creates, and Jest raises the depth to 100.

@@ -121,5 +121,5 @@ function ContactRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 10 },
 });

@@ -45,5 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 }));

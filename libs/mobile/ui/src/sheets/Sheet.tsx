@@ -6,7 +6,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Dimensions, Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import {
+  Dimensions,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations, useColors } from '../theme';
@@ -33,6 +40,7 @@ interface SheetProps extends SheetVisibility, SheetHeading {
  */
 export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps): ReactElement {
   const colors = useColors();
+  const { width, height } = useWindowDimensions();
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useReducedMotion() ? 1 : durations.medium;
   const pendingAction = useRef<(() => void) | undefined>(undefined);
@@ -69,7 +77,9 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
       backdropTransitionOutTiming={durationMs}
       backdropColor={colors.scrim}
       backdropOpacity={0.5}
-      deviceHeight={Dimensions.get('screen').height}
+      deviceWidth={width}
+      // Before Android 15 the window excludes the system bars, which the backdrop must cover.
+      deviceHeight={Math.max(height, Dimensions.get('screen').height)}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
