@@ -13,6 +13,8 @@ import { seedDevice } from './seed/seedDevice';
 async function startApp(launchOptions: LaunchOptions): Promise<ReactElement> {
   const services = await openBrowserServices(launchOptions);
   await seedDevice(services, launchOptions, window.previewSetup);
+  // A phone has the app's fonts before its first frame.
+  await Promise.all([...document.fonts].map((font) => font.load()));
   installBackButton();
   window.previewServices = services;
 

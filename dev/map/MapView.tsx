@@ -51,6 +51,8 @@ export function MapView(props: MapViewProps): ReactElement {
     reportPresses(createdMap, getProps);
     reportCameraChanges(createdMap, getProps);
     exposeMapState(createdMap);
+    // A browser that emulates being offline also blocks the tiles on loopback.
+    createdMap.on('error', ({ error }) => navigator.onLine && console.error(error.message));
     setMap(createdMap);
     return () => createdMap.remove();
   }, []);

@@ -1,5 +1,5 @@
 import { SCENES_BY_TOPIC } from './scenes';
-import { expect, openScene, test, waitForStableScreen } from './support';
+import { emptyMapTiles, expect, openScene, test, waitForStableScreen } from './support';
 import { findSeriousViolations, findSmallTargets } from './support/audit';
 import { COLOR_SCHEMES } from './support/browser';
 
@@ -7,6 +7,8 @@ for (const [topic, scenes] of Object.entries(SCENES_BY_TOPIC)) {
   for (const scene of scenes) {
     test(`${topic}/${scene.name} is accessible`, async ({ openDevice }) => {
       const page = await openScene(scene, openDevice);
+      // axe cannot see into the map, so the second theme need not draw it.
+      await emptyMapTiles(page);
 
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });

@@ -13,6 +13,11 @@ export function getMap(page: Page) {
   return page.getByTestId('map').filter({ has: page.getByRole('region') });
 }
 
+/** Leaves maps that load from now on nothing to draw except the app's markers. */
+export async function emptyMapTiles(page: Page) {
+  await page.route('**/tiles/**', (route) => route.fulfill({ status: 204 }));
+}
+
 /** Resolves at once on a screen without a map. */
 export async function waitForMap(page: Page) {
   await expect(getMap(page).and(page.locator(':not([data-idle=true])'))).toHaveCount(0, {
