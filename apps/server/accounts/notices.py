@@ -2,18 +2,20 @@
 
 import asyncio
 import logging
+import threading
+from functools import cache
 from typing import Any
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
-from django.conf import settings
 from django.db import transaction
 from redis import RedisError
 
 from accounts.models import Account
 
 logger = logging.getLogger(__name__)
+
+SEND_TIMEOUT_SECONDS = 15
 
 
 def get_group_name(account: Account) -> str:
@@ -29,15 +31,27 @@ def close_sockets_on_commit(account: Account) -> None:
 
 
 def send_on_commit(account: Account, message: dict[str, Any]) -> None:
+    """Send in the background, so that a Redis outage neither fails nor delays the request."""
     group_name = get_group_name(account)
-    transaction.on_commit(lambda: async_to_sync(send_to_group)(group_name, message))
+    transaction.on_commit(
+        lambda: asyncio.run_coroutine_threadsafe(
+            send_to_group(group_name, message), get_sender_loop()
+        )
+    )
+
+
+@cache
+def get_sender_loop() -> asyncio.AbstractEventLoop:
+    # One loop for the process, because channels_redis keeps its connections per loop.
+    loop = asyncio.new_event_loop()
+    threading.Thread(target=loop.run_forever, name="notice-sender", daemon=True).start()
+    return loop
 
 
 async def send_to_group(group_name: str, message: dict[str, Any]) -> None:
-    # The write has committed, so a Redis outage must not fail the request. Devices also sync
-    # when their socket reconnects.
     try:
-        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, message)
     except (RedisError, TimeoutError) as error:
+        # The outage also closes the sockets, and each gets the current cursor when it reconnects.
         logger.warning("Dropped a %s notice after %s", message["type"], type(error).__name__)

@@ -55,5 +55,5 @@ def delete_account(account: Account) -> None:
 @transaction.atomic
 def reset_device_sync(account: Account) -> None:
     """Sign the devices out and change accountId, so that each uploads its whole catalog again."""
-    revoke_token(account)
+    Token.objects.filter(user=account).delete()
     Account.objects.filter(pk=account.pk).update(public_id=uuid.uuid4())

@@ -10,9 +10,11 @@ def allocate_revision(account: Account) -> int:
 
     The account's row stays locked until then, so revisions commit in ascending order.
     """
-    locked_account = lock_account(account)
-    revision = max(time.time_ns() // 1000, locked_account.latest_revision + 1)
-    locked_account.latest_revision = revision
-    locked_account.save(update_fields=["latest_revision"])
+    account_row = Account.objects.filter(pk=account.pk)
+    revision = time.time_ns() // 1000
+    if not account_row.filter(latest_revision__lt=revision).update(latest_revision=revision):
+        # The clock went back, or a parallel write with a later time got the lock first.
+        revision = lock_account(account).latest_revision + 1
+        account_row.update(latest_revision=revision)
     send_cursor_on_commit(account, revision)
     return revision

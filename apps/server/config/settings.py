@@ -19,6 +19,8 @@ AUTH_USER_MODEL = "accounts.Account"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
+APPEND_SLASH = False
+REQUEST_THREAD_COUNT: int = env.int("REQUEST_THREAD_COUNT", default=8)
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -34,6 +36,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
@@ -54,8 +57,9 @@ CSRF_COOKIE_SECURE = True
 DATABASES = {"default": {**env.db_url("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 10,
+    # One more for the thread that authenticates sockets. No thread waits while PostgreSQL is up.
+    "max_size": REQUEST_THREAD_COUNT + 1,
+    "timeout": 5,
 }
 
 MEDIA_ROOT: Path = (BASE_DIR / env.str("MEDIA_ROOT")).resolve()

@@ -1,6 +1,5 @@
-"""Django spools a whole ASGI body before any size check, so the limit is applied in front of it."""
-
 from collections.abc import Awaitable, Callable
+from tempfile import SpooledTemporaryFile
 from typing import Any
 
 import orjson
@@ -16,47 +15,38 @@ Send = Callable[[Message], Awaitable[None]]
 
 
 class BodyLimitMiddleware:
+    """Receives the whole body in front of Django, and answers 413 as soon as it is too large.
+
+    A slow upload therefore occupies no request thread.
+    """
+
     def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         max_bytes = MAX_PHOTO_BYTES if scope["path"].startswith("/photos/") else MAX_JSON_BYTES
-        content_length = dict(scope["headers"]).get(b"content-length")
+        headers = dict(scope["headers"])
+        if int(headers.get(b"content-length", 0)) > max_bytes:
+            return await send_payload_too_large(send, max_bytes)
 
-        if content_length is None:
-            # A chunked body is measured here. DRF also reads it as empty without the header.
-            body = await read_body(receive, max_bytes)
-            if body is None:
-                return
-            content_length = b"%d" % len(body)
-            scope = {**scope, "headers": [*scope["headers"], (b"content-length", content_length)]}
-            receive = replay_body(body, receive)
+        with SpooledTemporaryFile(max_size=MAX_JSON_BYTES) as body:
+            has_more_body = True
+            while has_more_body:
+                message = await receive()
+                if message["type"] == "http.disconnect":
+                    return None
+                body.write(message.get("body", b""))
+                if body.tell() > max_bytes:
+                    return await send_payload_too_large(send, max_bytes)
+                has_more_body = message.get("more_body", False)
 
-        if int(content_length) > max_bytes:
-            await send_payload_too_large(send, max_bytes)
-        else:
-            await self.application(scope, receive, send)
+            async def receive_body() -> Message:
+                body.seek(0)
+                return {"type": "http.request", "body": body.read()}
 
-
-async def read_body(receive: Receive, max_bytes: int) -> bytes | None:
-    """Read until the body ends or exceeds `max_bytes`. Return None if the client disconnects."""
-    body = bytearray()
-    while True:
-        message = await receive()
-        if message["type"] == "http.disconnect":
-            return None
-        body += message.get("body", b"")
-        if len(body) > max_bytes or not message.get("more_body"):
-            return bytes(body)
-
-
-def replay_body(body: bytes, receive: Receive) -> Receive:
-    pending_messages: list[Message] = [{"type": "http.request", "body": body}]
-
-    async def receive_message() -> Message:
-        return pending_messages.pop() if pending_messages else await receive()
-
-    return receive_message
+            # A chunked request has no Content-Length, without which Django reads no body.
+            headers[b"content-length"] = b"%d" % body.tell()
+            return await self.application(scope | {"headers": headers.items()}, receive_body, send)
 
 
 async def send_payload_too_large(send: Send, max_bytes: int) -> None:

@@ -6,7 +6,6 @@ from redis import Redis
 
 @cache
 def get_redis_client() -> Redis:
-    """Return the client of this process. Django's cache would reconnect for each ASGI request."""
     return Redis.from_url(
         settings.REDIS_URL,
         max_connections=settings.REDIS_MAX_CONNECTIONS,

@@ -16,6 +16,7 @@ from tests.support.api import (
 )
 from tests.support.builders import build_image, generate_id
 from tests.support.codes import get_incorrect_code
+from tests.support.processes import wait_until
 
 EMAIL = "owner@example.com"
 
@@ -75,6 +76,20 @@ def test_account_deletion_during_writes_leaves_no_row(live_device):
 
     assert {future.result().status_code for future in futures} <= {200, 204, 401}
     assert not Location.objects.exists()
+
+
+def test_unresponsive_geocoder_delays_no_sync(live_device, photon, settings):
+    photon.is_unresponsive = True
+    search_count = settings.REQUEST_THREAD_COUNT
+
+    with ThreadPoolExecutor(search_count) as pool:
+        searches = [pool.submit(live_device.get, "/geocode?q=a") for _ in range(search_count)]
+        wait_until(lambda: len(photon.requests) == search_count)
+        pull_all_pages(live_device)
+        photon.is_unresponsive = False
+
+    # Had the pull waited for a thread, a search would have timed out first.
+    assert {search.result().status_code for search in searches} == {200}
 
 
 def test_polling_reader_misses_no_write_of_parallel_writers(live_device):

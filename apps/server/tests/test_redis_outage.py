@@ -62,8 +62,8 @@ def test_socket_closes_with_1013(url, transactional_db):
         assert receive_close_code(changes_socket) == 1013
 
 
-def test_write_does_not_wait_for_an_unresponsive_redis(device, settings):
-    settings.REDIS_TIMEOUT_SECONDS = 0.05
+def test_write_does_not_wait_for_an_unresponsive_redis(device, settings, monkeypatch):
+    monkeypatch.setattr("accounts.notices.SEND_TIMEOUT_SECONDS", None)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         host = {"address": f"redis://127.0.0.1:{listener.getsockname()[1]}", "socket_timeout": None}
         layer = settings.CHANNEL_LAYERS["default"] | {"CONFIG": {"hosts": [host]}}

@@ -91,7 +91,7 @@ def test_write_through_another_process_sends_a_notice(stack, connect_device, acc
     with run_api(stack.environment, stack.log_path) as second_url:
         location = create_record(connect_device(second_url, account), "locations")
 
-    assert receive_notice(socket) == {"cursor": location["revision"]}
+        assert receive_notice(socket) == {"cursor": location["revision"]}
 
 
 def test_closed_sockets_leave_no_task_at_shutdown(stack, tmp_path):

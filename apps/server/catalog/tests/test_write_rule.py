@@ -137,6 +137,14 @@ def test_location_tombstone_does_not_affect_a_category_with_the_same_id(device):
     assert put_record(device, "categories", location["id"]).status_code == 200
 
 
+def test_location_edit_makes_four_queries_in_one_transaction(device, django_assert_num_queries):
+    location = create_record(device, "locations")
+    savepoint_query_count = 2
+
+    with django_assert_num_queries(4 + savepoint_query_count):
+        update_record(device, "locations", location)
+
+
 def test_revision_is_server_time_in_microseconds(device, monkeypatch):
     monkeypatch.setattr(time, "time_ns", lambda: 1_800_000_000_123_456_789)
 

@@ -1,6 +1,6 @@
 import http.client
 import json
-from contextlib import closing
+from contextlib import ExitStack, closing
 
 import pytest
 
@@ -27,10 +27,13 @@ def photo_id(live_device):
     return create_record(live_device, "locations", coverPhotoId=generate_id())["coverPhotoId"]
 
 
+def open_connection(stack):
+    return closing(http.client.HTTPConnection(stack.url.removeprefix("http://"), timeout=20))
+
+
 @pytest.fixture
 def connection(stack):
-    host = stack.url.removeprefix("http://")
-    with closing(http.client.HTTPConnection(host, timeout=20)) as connection:
+    with open_connection(stack) as connection:
         yield connection
 
 
@@ -79,6 +82,16 @@ def test_declared_length_is_rejected_before_the_body_is_sent(connection):
     connection.request("POST", "/auth/code", headers={"Content-Length": 10**9})
 
     assert connection.getresponse().status == 413
+
+
+def test_stalled_uploads_occupy_no_request_thread(stack, live_device, settings):
+    with ExitStack() as connections:
+        for _ in range(settings.REQUEST_THREAD_COUNT):
+            connection = connections.enter_context(open_connection(stack))
+            headers = {"Content-Type": "application/json", "Content-Length": 100}
+            connection.request("POST", "/auth/code", b"{", headers)
+
+        assert live_device.get("/sync?since=0").status_code == 200
 
 
 def test_chunked_body_is_rejected_before_it_ends(connection):

@@ -55,6 +55,12 @@ def test_request_that_django_rejects_has_an_error_body(device):
     assert get_error(device.get(f"/sync?{'a=1&' * 1001}")) == (400, "invalid_request")
 
 
+def test_unknown_host_has_an_error_body(device):
+    response = device.get("/health", headers={"Host": "unknown.test"})
+
+    assert get_error(response) == (400, "invalid_request")
+
+
 def test_unexpected_exception_has_an_error_body(device, monkeypatch):
     monkeypatch.delattr("catalog.feed.read_sync_page")
 

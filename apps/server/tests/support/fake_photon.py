@@ -3,6 +3,8 @@ import threading
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl, urlsplit
 
+from tests.support.processes import wait_until
+
 
 def build_feature(longitude=-87.635918, latitude=41.878876, **properties):
     return {
@@ -16,10 +18,7 @@ class PhotonHandler(BaseHTTPRequestHandler):
     def do_GET(self):
         url = urlsplit(self.path)
         self.server.requests.append((url.path, dict(parse_qsl(url.query))))
-        if self.server.is_unresponsive:
-            # Returns when the client closes the connection.
-            self.rfile.read()
-            return
+        wait_until(lambda: not self.server.is_unresponsive)
         self.send_response(self.server.status_code)
         self.end_headers()
         self.wfile.write(self.server.body)

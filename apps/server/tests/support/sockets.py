@@ -8,7 +8,9 @@ TIMEOUT_SECONDS = 20
 
 
 def connect_socket(base_url, path="/changes"):
-    return connect(base_url.replace("http", "ws", 1) + path, open_timeout=TIMEOUT_SECONDS)
+    return connect(
+        base_url.replace("http", "ws", 1) + path, open_timeout=TIMEOUT_SECONDS, max_queue=None
+    )
 
 
 @contextmanager
