@@ -1,5 +1,4 @@
-import { cleanSingleLineText, removeInvisibleCharacters } from '../text';
-import { convertArabicDigits } from '../text/convertArabicDigits';
+import { cleanSingleLineText, convertArabicDigits, removeInvisibleCharacters } from '../text';
 
 /** Longer text is rejected unread. It leaves room for a long link inside a message. */
 export const MAX_INPUT_LENGTH = 10_000;
