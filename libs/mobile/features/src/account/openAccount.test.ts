@@ -1,3 +1,4 @@
+import { storeRecords } from '@pinfold/test/builders';
 import { createFakeApi } from '@pinfold/test/fake-api';
 import { createFakeServices } from '@pinfold/test/fakes';
 import {
@@ -17,6 +18,20 @@ it('stays signed in after a restart', async () => {
   const device = await restartDevice(await openSignedInDevice());
 
   expect(device.getAccountStatus()).toBe('signedIn');
+});
+
+it('reads the session and deviceId that format version 1 stored', async () => {
+  const services = createFakeServices();
+  const session = { token: 'token', accountId: 'account-id', email: 'owner@example.com' };
+  storeRecords(services, { checkpoint: { accountId: 'account-id', cursor: 0 } });
+  services.network.setState({ isOnline: false });
+  services.secureStore.setString('formatVersion', '1');
+  services.secureStore.setString('deviceId', 'device-id');
+  services.secureStore.setString('session', JSON.stringify(session));
+
+  const { account } = await openDevice({ services });
+
+  expect(account.store.getState()).toEqual({ status: 'signedIn', session, deviceId: 'device-id' });
 });
 
 it('keeps the token and deviceId out of the unencrypted store', async () => {

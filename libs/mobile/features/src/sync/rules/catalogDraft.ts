@@ -18,8 +18,10 @@ class RecordDraft<Stored extends { id: string }> {
   }
 
   getAll(): Stored[] {
-    const ids = new Set([...this.storedRecords.keys(), ...this.changedRecords.keys()]);
-    return [...ids].flatMap((id) => this.get(id) ?? []);
+    const unchangedRecords = [...this.storedRecords.values()].filter(
+      ({ id }) => !this.changedRecords.has(id) && !this.purgedIds.has(id),
+    );
+    return [...unchangedRecords, ...this.changedRecords.values()];
   }
 
   put(record: Stored): void {
