@@ -27,6 +27,7 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${bundlePath}.assets`,
     ],
     {
       cwd: path.join(REPOSITORY_ROOT, 'apps/mobile'),
