@@ -28,3 +28,17 @@ test('a location leaves Favourites when it is toggled off', async ({ openDevice 
 
   await expect(page.getByRole('heading', { name: 'No favourites yet' })).toBeVisible();
 });
+
+test('the last of 1,000 rows can be scrolled to', async ({ openDevice }) => {
+  const locations = Array.from({ length: 1000 }, (_, index) =>
+    buildLocation({ name: `Kiosk ${index + 1}`, isFavorite: true }),
+  );
+  const page = await openDevice({ locations });
+  await openTab(page, 'Favourites');
+  await getButton(page, /^Kiosk 3 /).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(getButton(page, /^Kiosk 1000 /)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

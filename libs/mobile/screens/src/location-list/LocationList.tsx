@@ -11,6 +11,7 @@ import {
 import { useCallback, useRef, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationRow } from '../components/LocationRow';
+import { useIncrementalItems } from '../hooks/useIncrementalItems';
 import { useToday } from '../hooks/useToday';
 import { useAppNavigation } from '../navigation/routes';
 import { getItemKey, getItemType, isLocationItem, type ListItem } from './listItems';
@@ -40,6 +41,7 @@ export function LocationList({
   const today = useToday();
   const list = useRef<FlashListRef<ListItem>>(null);
   const { selectedIds, toggleLocation } = selection;
+  const incrementalListProps = useIncrementalItems(items);
   useScrollToTop(list);
 
   const openLocation = useCallback(
@@ -78,7 +80,6 @@ export function LocationList({
   return (
     <FlashList
       ref={list}
-      data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -86,6 +87,7 @@ export function LocationList({
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: bottom + spacing.xl }}
       onScroll={onScroll}
+      {...incrementalListProps}
     />
   );
 }
