@@ -3,6 +3,7 @@
 from functools import cache
 from typing import Any
 
+import orjson
 from django.db.models import Expression, F, Func, QuerySet, TextField, Value
 from django.db.models.functions import Cast
 from rest_framework import serializers
@@ -26,37 +27,37 @@ MODEL_BY_KEY: dict[str, type[FeedEntry]] = {
 }
 
 
+class EncodedJsonField(TextField):
+    """JSON text that the renderer embeds without parsing it."""
+
+    def from_db_value(self, value: str, *args: Any) -> orjson.Fragment:
+        return orjson.Fragment(value)
+
+
 def read_sync_page(account: Account, since: int) -> dict[str, Any]:
     """Return the lowest PAGE_SIZE revisions above `since`, in the shape of SyncPageSerializer.
 
     `account.latest_revision` was read before the queries below and bounds them. A write that
     commits between two of them is therefore above the cursor, and the next pull returns it.
     """
-    if since >= account.latest_revision:
-        empty_lists: dict[str, Any] = {key: [] for key in MODEL_BY_KEY}
-        return {**empty_lists, "cursor": account.latest_revision, "hasMore": False}
+    key_by_revision = list_next_revisions(account, since) if since < account.latest_revision else {}
+    has_more = len(key_by_revision) > PAGE_SIZE
+    cursor = list(key_by_revision)[PAGE_SIZE - 1] if has_more else account.latest_revision
 
-    cursor, has_more = find_page_end(account, since)
-    lists = {
-        key: read_rows(select_entries(model, account, since, cursor))
-        for key, model in MODEL_BY_KEY.items()
-    }
-    return {**lists, "cursor": cursor, "hasMore": has_more}
+    page: dict[str, Any] = {key: [] for key in MODEL_BY_KEY}
+    for key in set(key_by_revision.values()):
+        page[key] = read_rows(select_entries(MODEL_BY_KEY[key], account, since, cursor))
+    return page | {"cursor": cursor, "hasMore": has_more}
 
 
-def find_page_end(account: Account, since: int) -> tuple[int, bool]:
-    """Return (cursor, hasMore) from the revision indexes alone."""
-    first_query, *other_queries = (
-        select_entries(model, account, since, account.latest_revision).values_list(
-            "revision", flat=True
-        )[: PAGE_SIZE + 1]
-        for model in MODEL_BY_KEY.values()
-    )
-    revisions = first_query.union(*other_queries, all=True).order_by("revision")
-    last_and_next = list(revisions[PAGE_SIZE - 1 : PAGE_SIZE + 1])
-    if len(last_and_next) == 2:
-        return last_and_next[0], True
-    return account.latest_revision, False
+def list_next_revisions(account: Account, since: int) -> dict[int, str]:
+    """Map the lowest PAGE_SIZE + 1 revisions to the keys of their lists, from indexes alone."""
+    limit = PAGE_SIZE + 1
+    queries = []
+    for key, model in MODEL_BY_KEY.items():
+        entries = select_entries(model, account, since, account.latest_revision)
+        queries.append(entries.values_list("revision", Value(key))[:limit])
+    return dict(queries[0].union(*queries[1:], all=True).order_by("revision")[:limit])
 
 
 def select_entries(
@@ -86,4 +87,6 @@ def build_column(field: serializers.Field[Any, Any, Any, Any]) -> Expression | F
         return Func(column, Value(TIMESTAMP_FORMAT), function="to_char", output_field=TextField())
     if isinstance(field, serializers.UUIDField):
         return Cast(column, TextField())
+    if isinstance(field, serializers.DictField):
+        return Cast(column, EncodedJsonField())
     return column

@@ -101,10 +101,10 @@ def test_empty_pull_makes_one_query(device, django_assert_num_queries):
 
 
 @pytest.mark.parametrize("location_count", [1, 10])
-def test_page_makes_six_queries(device, django_assert_num_queries, location_count):
+def test_page_of_one_kind_makes_three_queries(device, django_assert_num_queries, location_count):
     create_locations(device, location_count)
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(3):
         pull_page(device)
 
 
