@@ -32,12 +32,10 @@ it.each([
 });
 
 it('reports a checked permission that is not granted as undetermined', async () => {
-  jest
-    .mocked(checkMultiple)
-    .mockResolvedValueOnce({
-      [ACCESS_FINE_LOCATION]: 'denied',
-      [ACCESS_COARSE_LOCATION]: 'denied',
-    });
+  jest.mocked(checkMultiple).mockResolvedValueOnce({
+    [ACCESS_FINE_LOCATION]: 'denied',
+    [ACCESS_COARSE_LOCATION]: 'denied',
+  });
 
   expect(await permissions.checkPermission('location')).toBe('undetermined');
 });
