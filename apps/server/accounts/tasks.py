@@ -29,8 +29,8 @@ def send_sign_in_code(email: str) -> None:
     )
     try:
         send_mail(f"{code} is your Pinfold sign-in code", body, None, [email])
-    except OSError as error:
-        # Celery logs the message of the exception, and an SMTP reply can quote the mail.
+    except (OSError, ValueError) as error:
+        # Celery logs the message of the exception, which can quote the address or the mail.
         raise MailDeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None
 
 

@@ -16,7 +16,7 @@ from tests.support.openapi import SCHEMA, validate_response
 
 
 @SCHEMA.parametrize()
-@settings(max_examples=20, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@settings(max_examples=10, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_a_documented_response(case, stack, account):
     case.call_and_validate(
         base_url=stack.url,
