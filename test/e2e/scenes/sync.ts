@@ -14,7 +14,10 @@ import { editLocationField, signIn, submitCredentials, waitForText } from '../su
 import { signInScenes } from './signIn';
 
 const device = {
-  locations: [buildLocation({ name: 'Harbour Café' }), buildLocation({ name: 'Quiet cove' })],
+  locations: [
+    buildLocation({ name: 'Harbour Café', latitude: 41.8887, longitude: -87.6185 }),
+    buildLocation({ name: 'Quiet cove' }),
+  ],
   categories: [buildCategory()],
 };
 

@@ -30,21 +30,23 @@ export function SignInLayout({
   return (
     <Screen>
       <TopBar leading={<BackButton onPress={navigation.goBack} />} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <IconTile glyph={glyph} size={64} />
-        <View style={styles.heading}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textSecondary">{description}</Text>
+      <ScreenScrollView>
+        <View style={styles.content}>
+          <IconTile glyph={glyph} size={64} />
+          <View style={styles.heading}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color="textSecondary">{description}</Text>
+          </View>
+          {children}
         </View>
-        {children}
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingTop: 20 },
+  content: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: 20, paddingTop: 20 },
   heading: { gap: spacing.xs },
 });

@@ -46,8 +46,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   return (
     <SignInLayout
       glyph={Cloud}
-      title="Your places on every device"
-      description="Enter your e-mail address and we’ll send you a code. There’s no password, and your first sign-in creates your account."
+      title="Sign in to sync"
+      description="Have your places on every device. We’ll send you a code, so there’s no password."
     >
       <TextField
         ref={field.ref}
@@ -73,7 +73,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         />
       )}
       <Text variant="caption" color="textSecondary" style={styles.footnote}>
-        Signing in is optional. Pinfold works without an account.
+        New here? Signing in creates your account.
       </Text>
     </SignInLayout>
   );

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { describeWaitingChanges } from './describeSyncStatus';
 import { RejectionRow } from './RejectionRow';
+import { StatusRow } from './StatusRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 const MAX_REJECTION_ROW_COUNT = 3;
@@ -75,11 +76,12 @@ function UnavailableRow(): ReactElement {
   const { account } = useFeatures();
 
   return (
-    <RowContent
+    <StatusRow
+      glyph={Lock}
+      tone="warning"
       title="Sync is paused"
-      subtitle="This device’s secure storage didn’t open. Your places are safe."
-      leading={<IconTile glyph={Lock} tone="warning" />}
-      trailing={<TextButton label="Try again" onPress={() => void account.loadSession()} />}
+      explanation="Pinfold couldn’t open this device’s secure storage, which holds your sign-in. Your places are safe."
+      button={<TextButton label="Try again" onPress={() => void account.loadSession()} />}
     />
   );
 }

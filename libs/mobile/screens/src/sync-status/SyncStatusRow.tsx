@@ -1,7 +1,7 @@
 import { useFeatures } from '@pinfold/features/app';
 import { useSetting } from '@pinfold/features/settings';
 import type { SyncOverview, SyncStatus } from '@pinfold/features/sync';
-import { IconTile, RowContent, TextButton, type Glyph, type Tone } from '@pinfold/ui';
+import { TextButton, type Glyph, type Tone } from '@pinfold/ui';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -10,6 +10,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useToday } from '../hooks/useToday';
 import { describeLastSync, describeSyncStatus } from './describeSyncStatus';
+import { ProgressBar } from './ProgressBar';
+import { StatusRow } from './StatusRow';
+
+// For a shorter push, the bar would only flicker.
+const MIN_PROGRESS_BAR_COUNT = 20;
 
 const TILE_BY_KIND: Record<SyncStatus['kind'], { glyph: Glyph; tone: Tone }> = {
   syncing: { glyph: RefreshCw, tone: 'primary' },
@@ -22,19 +27,21 @@ const TILE_BY_KIND: Record<SyncStatus['kind'], { glyph: Glyph; tone: Tone }> = {
 export function SyncStatusRow({ overview }: { overview: SyncOverview }): ReactElement {
   const { sync } = useFeatures();
   const lastSync = describeLastSync(useSetting('lastSyncAt'), useToday());
-  const { title, detail } = describeSyncStatus(overview);
-  const isSyncing = overview.status.kind === 'syncing';
-  // Progress replaces the time, so that the row keeps its height during a sync.
-  const lines = isSyncing ? [detail ?? lastSync] : [detail, lastSync];
+  const { status } = overview;
+  const isSyncing = status.kind === 'syncing';
+  const progress = isSyncing ? status.progress : null;
 
   return (
-    <RowContent
-      title={title}
-      subtitle={lines.filter(Boolean).join('\n')}
-      leading={<IconTile {...TILE_BY_KIND[overview.status.kind]} />}
-      trailing={
+    <StatusRow
+      {...TILE_BY_KIND[status.kind]}
+      {...describeSyncStatus(overview, lastSync)}
+      button={
         <TextButton label="Sync now" isDisabled={isSyncing} onPress={() => void sync.syncNow()} />
       }
-    />
+    >
+      {progress?.phase === 'push' && progress.totalCount >= MIN_PROGRESS_BAR_COUNT && (
+        <ProgressBar label="Places sent" fraction={progress.completedCount / progress.totalCount} />
+      )}
+    </StatusRow>
   );
 }

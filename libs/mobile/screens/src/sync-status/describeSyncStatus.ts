@@ -4,13 +4,16 @@ import { format } from 'date-fns/format';
 
 interface StatusText {
   title: string;
-  detail?: string;
+  subtitle: string;
+  explanation?: string;
 }
 
-const DETAIL_BY_FAILURE: Record<SyncFailure, string> = {
-  network: 'The cloud didn’t answer. Pinfold will keep trying.',
-  server: 'The cloud had a problem. Pinfold will keep trying.',
-  storage: 'This device is full. Free up some storage.',
+const EXPLANATION_BY_FAILURE: Record<SyncFailure, string> = {
+  network:
+    'The cloud didn’t answer. Your changes are safe on this device, and Pinfold will keep trying.',
+  server:
+    'The cloud had a problem. Your changes are safe on this device, and Pinfold will keep trying.',
+  storage: 'This device is full. Free up some storage, and sync will carry on.',
 };
 
 function describeProgress(progress: SyncProgress): string {
@@ -39,21 +42,31 @@ export function describeLastSync(lastSyncAt: string | null, today: Date): string
   return `Last synced ${day} at ${format(time, 'HH:mm')}`;
 }
 
-export function describeSyncStatus({ status, unsyncedCount }: SyncOverview): StatusText {
+export function describeSyncStatus(
+  { status, unsyncedCount }: SyncOverview,
+  lastSync: string,
+): StatusText {
   const waitingChanges = describeWaitingChanges(unsyncedCount);
   switch (status.kind) {
     case 'syncing':
       return {
         title: 'Syncing…',
-        detail: status.progress ? describeProgress(status.progress) : undefined,
+        subtitle: status.progress ? describeProgress(status.progress) : lastSync,
       };
-    case 'offline':
-      return { title: 'Offline', detail: unsyncedCount > 0 ? waitingChanges : undefined };
+    case 'offline': {
+      const advice = 'Sync resumes when you’re back online.';
+      const explanation = unsyncedCount > 0 ? `${waitingChanges}. ${advice}` : advice;
+      return { title: 'Offline', subtitle: lastSync, explanation };
+    }
     case 'failed':
-      return { title: 'Couldn’t sync', detail: DETAIL_BY_FAILURE[status.failure] };
+      return {
+        title: 'Couldn’t sync',
+        subtitle: lastSync,
+        explanation: EXPLANATION_BY_FAILURE[status.failure],
+      };
     case 'waiting':
-      return { title: waitingChanges };
+      return { title: waitingChanges, subtitle: lastSync };
     case 'upToDate':
-      return { title: 'Up to date' };
+      return { title: 'Up to date', subtitle: lastSync };
   }
 }
