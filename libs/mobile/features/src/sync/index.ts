@@ -1,5 +1,5 @@
 export * from './hooks';
 export * from './openSync';
-export { countRemoteOnlyPhotos } from './selectors';
+export { countRemoteOnlyPhotos, isWaitingToSync } from './selectors';
 export type { SyncFailure, SyncProgress } from './syncActivity';
 export * from './syncStatus';

@@ -27,6 +27,13 @@ export function selectCoverIds(state: CatalogState): ReadonlySet<string> {
   return collectCoverIds(selectLocations(state));
 }
 
+/** True while `location` or its cover has a change for the account. A local catalog has none. */
+export function isWaitingToSync({ photos }: CatalogState, location: Location): boolean {
+  const { syncState, coverPhotoId } = location;
+  const isCoverPending = coverPhotoId !== null && photos.get(coverPhotoId)?.syncState === 'pending';
+  return syncState === 'pending' || syncState === 'conflict' || isCoverPending;
+}
+
 export function hasUnsyncedRecords({ locations, categories }: CatalogState): boolean {
   return listUnsyncedCategories(categories).length + listUnsyncedLocations(locations).length > 0;
 }

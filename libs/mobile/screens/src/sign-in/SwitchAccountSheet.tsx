@@ -6,7 +6,7 @@ import {
   useCatalogState,
   type CatalogState,
 } from '@pinfold/features/catalog';
-import { countRemoteOnlyPhotos } from '@pinfold/features/sync';
+import { countRemoteOnlyPhotos, isWaitingToSync } from '@pinfold/features/sync';
 import { Button, IconTile, Notice, Sheet, type SheetVisibility } from '@pinfold/ui';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ function describeRecords(state: CatalogState): string {
 }
 
 function countUnsyncedLocations(state: CatalogState): number {
-  return selectLocations(state).filter(({ syncState }) => syncState !== 'synced').length;
+  return selectLocations(state).filter((location) => isWaitingToSync(state, location)).length;
 }
 
 export function SwitchAccountSheet({

@@ -1,5 +1,6 @@
 import type { Location } from '@pinfold/domain';
 import { useCatalogState } from '@pinfold/features/catalog';
+import { isWaitingToSync } from '@pinfold/features/sync';
 import { Icon, Text } from '@pinfold/ui';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
@@ -10,12 +11,9 @@ interface PendingSyncLabelProps {
 }
 
 export function PendingSyncLabel({ location }: PendingSyncLabelProps): ReactElement | null {
-  const { syncState, coverPhotoId } = location;
-  const isCoverPending = useCatalogState(
-    ({ photos }) => coverPhotoId !== null && photos.get(coverPhotoId)?.syncState === 'pending',
-  );
+  const isWaiting = useCatalogState((state) => isWaitingToSync(state, location));
 
-  if (syncState !== 'pending' && syncState !== 'conflict' && !isCoverPending) {
+  if (!isWaiting) {
     return null;
   }
   return (
