@@ -5,9 +5,10 @@ import { tryWrite } from '@pinfold/features/storage';
 import { useServices } from '@pinfold/services';
 import { EditorBar, ScreenScrollView, spacing, Text } from '@pinfold/ui';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CategoryField } from '../category-picker/CategoryField';
 import { ContactCard } from '../components/ContactCard';
+import { LocationHeading } from '../components/LocationHeading';
 import { PositionMap } from '../components/PositionMap';
 import { SimilarLocationNotice } from '../components/SimilarLocationNotice';
 import { WriteErrorNotice } from '../components/WriteErrorNotice';
@@ -42,16 +43,7 @@ export function ImportForm({ location, onCancel, onSaved }: ImportFormProps): Re
       <ScreenScrollView contentContainerStyle={styles.content}>
         <PositionMap coordinates={location} category={category} style={styles.map} />
         <SimilarLocationNotice coordinates={location} />
-        <View style={styles.summary}>
-          <Text role="heading" variant="title" selectable>
-            {location.name}
-          </Text>
-          {location.address !== null && (
-            <Text variant="caption" color="textSecondary" selectable>
-              {location.address}
-            </Text>
-          )}
-        </View>
+        <LocationHeading location={location} />
         {location.infoText !== null && <Text selectable>{location.infoText}</Text>}
         <CategoryField {...fieldProps} />
         <ContactCard location={location} />
@@ -63,5 +55,4 @@ export function ImportForm({ location, onCancel, onSaved }: ImportFormProps): Re
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   map: { width: '100%', aspectRatio: 13 / 8 },
-  summary: { gap: spacing.xs },
 });

@@ -22,7 +22,8 @@ export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): Reac
   return (
     <Screen>
       <TopBar title={collapsedTitle} leading={<BackButton onPress={navigation.goBack} />} />
-      <ScreenScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+      {/* With no control inside, a hardware keyboard can scroll it only if it takes focus. */}
+      <ScreenScrollView tabIndex={0} onScroll={handleScroll} scrollEventThrottle={16}>
         <LargeTitle title="Privacy" />
         <Text color="textSecondary">
           Pinfold has no analytics, no ads and no tracking, and it works without an account.

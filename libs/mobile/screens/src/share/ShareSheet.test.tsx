@@ -1,4 +1,6 @@
 import { buildLocation, buildLocationWithCover } from '@pinfold/test/builders';
+import { createFakeApi, TEST_EMAIL } from '@pinfold/test/fake-api';
+import { createFakeServices } from '@pinfold/test/fakes';
 import {
   findSheet,
   openTab,
@@ -7,6 +9,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '@pinfold/test/render';
+import { openDevice } from '@pinfold/test/sync';
 import { screen } from '@testing-library/react-native';
 
 async function shareFromDetail(options: RenderAppOptions) {
@@ -17,15 +20,17 @@ async function shareFromDetail(options: RenderAppOptions) {
   return { ...app, drafts: app.services.mailComposer.drafts, sheet: await findSheet() };
 }
 
-async function shareSelection(locationCount: number) {
-  const { services } = await renderApp({
-    locations: Array.from({ length: locationCount }, () => buildLocation({ name: 'Parking' })),
-  });
+async function shareAllLocations(options: RenderAppOptions) {
+  const { services } = await renderApp(options);
   await openTab('Last Added');
   await pressButton('Select');
   await pressButton('Select all');
   await pressButton('Share');
   return { drafts: services.mailComposer.drafts, sheet: await findSheet() };
+}
+
+function buildLocations(count: number) {
+  return Array.from({ length: count }, () => buildLocation());
 }
 
 function buildCoverRecords(photoOverrides = {}) {
@@ -73,6 +78,21 @@ it('says that a cover is not downloaded', async () => {
   expect(sheet.getByRole('alert')).toHaveTextContent(/1 photo isn’t on this device yet/);
 });
 
+it('downloads and attaches covers that no row shows', async () => {
+  const tablet = await openDevice();
+  for (let index = 0; index < 40; index += 1) {
+    tablet.addLocation({ cover: await tablet.createCover() });
+  }
+  await tablet.signIn();
+  const services = createFakeServices();
+  services.network.setState({ isMetered: true });
+  const api = createFakeApi({ server: tablet.server });
+
+  const { sheet } = await shareAllLocations({ services, api, signedInAs: TEST_EMAIL });
+
+  expect(await sheet.findByText(/^40 photos,/)).toBeOnTheScreen();
+});
+
 it('says that the link shortens a long info text', async () => {
   const { sheet } = await shareFromDetail({
     locations: [buildLocation({ infoText: '語'.repeat(5000) })],
@@ -91,7 +111,7 @@ it('reports a composer that fails to open', async () => {
 });
 
 it('puts 50 selected locations into one mail', async () => {
-  const { drafts } = await shareSelection(50);
+  const { drafts } = await shareAllLocations({ locations: buildLocations(50) });
 
   await pressInSheet('Write e-mail');
 
@@ -99,7 +119,7 @@ it('puts 50 selected locations into one mail', async () => {
 });
 
 it('ends the selection after sharing', async () => {
-  await shareSelection(2);
+  await shareAllLocations({ locations: buildLocations(2) });
 
   await pressInSheet('Write e-mail');
 
@@ -107,7 +127,7 @@ it('ends the selection after sharing', async () => {
 });
 
 it('states the limit instead of sharing 51 locations', async () => {
-  const { sheet } = await shareSelection(51);
+  const { sheet } = await shareAllLocations({ locations: buildLocations(51) });
 
   expect(sheet.getByText(/up to 50 places, and you selected 51/)).toBeOnTheScreen();
   expect(sheet.queryByRole('button', { name: /Write e-mail/ })).not.toBeOnTheScreen();
