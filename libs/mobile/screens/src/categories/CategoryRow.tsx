@@ -12,7 +12,10 @@ interface CategoryRowProps {
   locationCount: number;
   /** Offered to screen readers in place of the swipe. */
   actions?: readonly Action[];
-  /** A swipe ends as a press on the control where it started; that press is ignored. */
+  /**
+   * A swipe ends as a press on the control where it started; that press is ignored. Gesture
+   * Handler's `Pressable` would cancel it for the row, but not for the switch.
+   */
   isSwipedRef?: RefObject<boolean>;
 }
 

@@ -22,6 +22,9 @@ import { IconRow } from './IconRow';
 import { SelectionLabel } from './SelectionLabel';
 import { useGridLayout } from './useGridLayout';
 
+// About two rows. Each row holds several SVGs, so the default distance slows the editor's opening.
+const DRAW_DISTANCE = 120;
+
 interface IconGridProps extends Pick<FlashListProps<IconGridItem>, 'onScroll'> {
   listRef: RefObject<FlashListRef<IconGridItem> | null>;
   category: CategoryStyle;
@@ -100,6 +103,7 @@ export function IconGrid({
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Text color="textSecondary" style={styles.emptyMessage}>

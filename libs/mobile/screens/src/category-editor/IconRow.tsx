@@ -24,6 +24,7 @@ export const IconRow = memo(function IconRow({
 }: IconRowProps): ReactElement {
   const styles = useStyles();
   const { gap, cellSize } = useGridLayout();
+  const glyphSize = Math.floor(cellSize / 2);
 
   return (
     <View style={[styles.row, { gap, paddingBottom: Math.min(gap, spacing.sm) }]}>
@@ -45,7 +46,7 @@ export const IconRow = memo(function IconRow({
               },
             ]}
           >
-            <Icon glyph={icon.glyph} size={22} color={isSelected ? 'onAccent' : 'text'} />
+            <Icon glyph={icon.glyph} size={glyphSize} color={isSelected ? 'onAccent' : 'text'} />
           </Touchable>
         );
       })}

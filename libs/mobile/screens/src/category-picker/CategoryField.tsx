@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: -spacing.md,
+    marginRight: -spacing.md,
     marginBottom: -spacing.sm,
   },
   label: { flex: 1 },
