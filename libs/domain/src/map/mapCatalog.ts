@@ -18,15 +18,15 @@ export function buildMapCatalog(
 ): MapCatalog {
   const categories = [...liveCategories, uncategorized];
   const locationsByCategory = groupByCategory(locations, liveCategories);
-  const visibleGroups = categories
-    .filter(({ isVisibleOnMap }) => isVisibleOnMap)
-    .map(({ id }) => locationsByCategory.get(id) ?? []);
+  const categoriesById = new Map(categories.map((category) => [category.id, category]));
 
   return {
     locations,
     locationsByCategory,
-    visibleLocations: new Array<Location>().concat(...visibleGroups),
-    categoriesById: new Map(categories.map((category) => [category.id, category])),
+    visibleLocations: locations.filter(
+      ({ categoryId }) => (categoriesById.get(categoryId) ?? uncategorized).isVisibleOnMap,
+    ),
+    categoriesById,
     usedCategories: categories.filter(({ id }) => locationsByCategory.get(id)?.length),
   };
 }

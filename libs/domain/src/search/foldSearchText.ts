@@ -3,8 +3,8 @@ const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
 // Accents, Hebrew and Arabic vowel points and variation selectors. The marks of Indic scripts, Thai
 // and kana are absent on purpose: they spell different words.
 const OPTIONAL_MARKS =
-  '\\u0300-\\u036F\\u0591-\\u05BD\\u05BF-\\u05C7\\u0640\\u064B-\\u065F\\u0670\\uFE00-\\uFE0F';
-const FORMAT_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
+  '\\u0300-\\u036F\\u0591-\\u05BD\\u05BF-\\u05C7\\u064B-\\u065F\\u0670\\uFE00-\\uFE0F';
+const FORMAT_CHARACTERS = '\\u00AD\\u0640\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
 const APOSTROPHES = "'`‘’‛′ʹʻʼʾʿ׳";
 const KATAKANA = /[ァ-ヶ]/;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;

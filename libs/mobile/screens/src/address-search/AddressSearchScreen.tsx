@@ -28,7 +28,7 @@ export function AddressSearchScreen({ route }: StackScreenProps<'AddressSearch'>
     <Screen>
       <SearchBar
         autoFocus={initialText === ''}
-        label="Street, shop or landmark"
+        label="Address or landmark"
         query={text}
         onQueryChange={changeText}
         onSubmitEditing={searchNow}

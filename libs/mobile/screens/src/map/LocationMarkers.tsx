@@ -12,7 +12,7 @@ import {
   type MapSize,
   type MarkerCluster,
 } from '@pinfold/domain';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { ClusterMarker, LocationMarker } from './markers';
 
@@ -23,8 +23,15 @@ interface LocationMarkersProps extends MapSize {
   onClusterPress: (cluster: MarkerCluster) => void;
 }
 
-/** The pins and clusters in and near the view. */
-export const LocationMarkers = memo(function LocationMarkers({
+/**
+ * The pins and clusters in and near the view. They render at low priority, so that a chip, the card
+ * or the camera responds before a screenful of markers has been rebuilt.
+ */
+export function LocationMarkers(props: LocationMarkersProps): ReactElement {
+  return <ClusteredMarkers {...useDeferredValue(props)} />;
+}
+
+const ClusteredMarkers = memo(function ClusteredMarkers({
   catalog: { visibleLocations, categoriesById },
   camera,
   width,

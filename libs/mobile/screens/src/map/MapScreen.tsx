@@ -113,10 +113,10 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
             onLayout={layout.onHeaderLayout}
           />
           <MapControls
-            isHidden={!isTablet && selection.spotLocations !== undefined}
+            isHidden={selection.hasCard && !layout.canFitControlsWithCard}
             onPositionFound={handlePositionFound}
           />
-          {!isTablet && card}
+          {!isTablet && <View style={styles.cardSlot}>{card}</View>}
         </View>
       </View>
     </View>
@@ -126,5 +126,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   map: { flex: 1 },
+  // With large text the card scrolls, and leaves room for its pin.
+  cardSlot: { maxHeight: '55%', flexShrink: 1, pointerEvents: 'box-none' },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

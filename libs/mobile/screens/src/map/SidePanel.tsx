@@ -10,7 +10,7 @@ import { SIDE_PANEL_WIDTH } from './useMapLayout';
 interface SidePanelProps {
   bottomInset: number;
   onTargetSelect: (target: MapTarget) => void;
-  /** The selection's card. It sits below the results, which then stay in place under the finger. */
+  /** The selection's card. */
   children: ReactNode;
 }
 
@@ -37,6 +37,7 @@ export function SidePanel({ bottomInset, onTargetSelect, children }: SidePanelPr
           />
         </View>
         <KeyboardPadding>
+          {children && <View style={styles.cardSlot}>{children}</View>}
           <View style={styles.results}>
             <SearchResults
               query={query.trim()}
@@ -44,7 +45,6 @@ export function SidePanel({ bottomInset, onTargetSelect, children }: SidePanelPr
               onTargetSelect={onTargetSelect}
             />
           </View>
-          {children}
         </KeyboardPadding>
       </Screen>
     </View>
@@ -58,5 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   field: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  cardSlot: { flexShrink: 1, marginTop: spacing.md, marginBottom: -spacing.sm },
   results: { flex: 1 },
 }));

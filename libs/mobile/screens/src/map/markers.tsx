@@ -69,14 +69,14 @@ export const ClusterMarker = memo(function ClusterMarker({
     <MapMarker
       accessibilityLabel={`Group of ${formatCount(count, 'place')}`}
       coordinates={coordinates}
-      appearanceKey={JSON.stringify([colorScheme, segments])}
+      appearanceKey={JSON.stringify([colorScheme, count, segments])}
       anchor="center"
       width={CLUSTER_RING_SIZE}
       height={CLUSTER_RING_SIZE}
       zIndex={1}
       onPress={() => onPress(markerId)}
     >
-      <ClusterRing segments={segments} />
+      <ClusterRing count={count} segments={segments} />
     </MapMarker>
   );
 }, areClusterPropsEqual);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export const SIDE_PANEL_WIDTH = 360;
+export const SIDE_PANEL_WIDTH = 384;
 
 const CONTROLS_SIZE = { width: 58, height: 118 };
 const ESTIMATED_CARD_HEIGHT = 168;
@@ -14,6 +14,7 @@ type LayoutHandler = (event: LayoutChangeEvent) => void;
 export interface MapLayout {
   frame: MapFrame;
   frameWithCard: MapFrame;
+  canFitControlsWithCard: boolean;
   onMapLayout: LayoutHandler;
   onHeaderLayout: LayoutHandler;
   onCardLayout: LayoutHandler;
@@ -54,6 +55,8 @@ export function useMapLayout(): MapLayout {
   return {
     frame,
     frameWithCard: { ...frame, bottomInset: cardInset },
+    canFitControlsWithCard:
+      frame.height - frame.topInset - cardInset >= CONTROLS_SIZE.height + spacing.xxl,
     onMapLayout,
     onHeaderLayout,
     onCardLayout,

@@ -1,8 +1,8 @@
 import type { RingSegment } from '@pinfold/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { useColors } from '../theme';
+import Svg, { Path } from 'react-native-svg';
+import { createThemedStyles, radii } from '../theme';
 import { Text } from '../typography';
 
 export const CLUSTER_RING_SIZE = 54;
@@ -10,11 +10,7 @@ export const CLUSTER_RING_SIZE = 54;
 const CENTER = CLUSTER_RING_SIZE / 2;
 const RING_RADIUS = 21;
 const RING_WIDTH = 6;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
-
-function sumCounts(segments: readonly RingSegment[]): number {
-  return segments.reduce((sum, { count }) => sum + count, 0);
-}
+const SHADOW_ALPHA_HEX = '1F';
 
 /** At most four characters, such as "999", "1.2k" or "12k". */
 function abbreviateCount(count: number): string {
@@ -24,41 +20,65 @@ function abbreviateCount(count: number): string {
   return `${count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000)}k`;
 }
 
-/** The total count inside a ring whose segments run clockwise from the top. */
-export function ClusterRing({ segments }: { segments: readonly RingSegment[] }): ReactElement {
-  const colors = useColors();
-  const totalCount = sumCounts(segments);
-  const lengthPerCount = CIRCUMFERENCE / totalCount;
+function formatRingPoint(turnFraction: number): string {
+  const angle = 2 * Math.PI * turnFraction;
+  const x = CENTER + RING_RADIUS * Math.sin(angle);
+  const y = CENTER - RING_RADIUS * Math.cos(angle);
+  return `${x.toFixed(3)} ${y.toFixed(3)}`;
+}
+
+/** Two arcs, because a single one cannot close a full circle. */
+function buildArcPath({ start, end }: RingSegment): string {
+  const points = [start, (start + end) / 2, end].map(formatRingPoint);
+  return `M${points.join(`A${RING_RADIUS} ${RING_RADIUS} 0 0 1 `)}`;
+}
+
+interface ClusterRingProps {
+  count: number;
+  segments: readonly RingSegment[];
+}
+
+export function ClusterRing({ count, segments }: ClusterRingProps): ReactElement {
+  const styles = useStyles();
 
   return (
-    <View aria-hidden>
-      <Svg width={CLUSTER_RING_SIZE} height={CLUSTER_RING_SIZE}>
-        <Circle cx={CENTER} cy={CENTER + 0.6} r={26.2} fill={colors.scrim} fillOpacity={0.14} />
-        <Circle cx={CENTER} cy={CENTER} r={25.5} fill={colors.onAccent} />
-        <Circle cx={CENTER} cy={CENTER} r={RING_RADIUS} fill={colors.surface} />
-        {segments.map(({ colorHex, count }, index) => (
-          <Circle
-            key={colorHex}
-            cx={CENTER}
-            cy={CENTER}
-            r={RING_RADIUS}
+    <View aria-hidden style={styles.shadow}>
+      <View style={styles.disc}>
+        <Text variant="captionStrong" allowFontScaling={false}>
+          {abbreviateCount(count)}
+        </Text>
+      </View>
+      <Svg width={CLUSTER_RING_SIZE} height={CLUSTER_RING_SIZE} style={StyleSheet.absoluteFill}>
+        {segments.map((segment, index) => (
+          <Path
+            key={index}
+            d={buildArcPath(segment)}
             fill="none"
-            stroke={colorHex}
+            stroke={segment.colorHex}
             strokeWidth={RING_WIDTH}
-            strokeDasharray={[count * lengthPerCount, CIRCUMFERENCE]}
-            transform={`rotate(${(360 * sumCounts(segments.slice(0, index))) / totalCount - 90} ${CENTER} ${CENTER})`}
           />
         ))}
       </Svg>
-      <View style={styles.label}>
-        <Text variant="captionStrong" allowFontScaling={false}>
-          {abbreviateCount(totalCount)}
-        </Text>
-      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  label: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  // A `boxShadow` would be cut off at the edge of the marker's bitmap.
+  shadow: {
+    width: CLUSTER_RING_SIZE,
+    height: CLUSTER_RING_SIZE,
+    padding: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim + SHADOW_ALPHA_HEX,
+  },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.surface,
+  },
+}));
