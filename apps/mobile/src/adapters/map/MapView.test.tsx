@@ -150,6 +150,57 @@ describe('camera', () => {
   });
 });
 
+describe('interrupted move', () => {
+  const INTERMEDIATE_CAMERA = { ...CAMERA, zoom: 9 };
+
+  async function stopAtCamera(nativeProps, camera) {
+    fakeMapHandle.getCamera.mockResolvedValueOnce(camera);
+    await nativeProps.onRegionChangeComplete({});
+  }
+
+  it('is retried only on Android', async () => {
+    const { map, nativeProps } = renderReadyMap();
+
+    map.moveCamera(CAMERA);
+    await stopAtCamera(nativeProps, INTERMEDIATE_CAMERA);
+
+    expect(fakeMapHandle.animateCamera).toHaveBeenCalledTimes(
+      Platform.select({ ios: 1, android: 2 }),
+    );
+  });
+
+  it('is not retried after a gesture', async () => {
+    const { map, nativeProps } = renderReadyMap();
+
+    map.moveCamera(CAMERA);
+    nativeProps.onRegionChangeStart({}, { isGesture: true });
+    await stopAtCamera(nativeProps, INTERMEDIATE_CAMERA);
+
+    expect(fakeMapHandle.animateCamera).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not assumed when the camera has arrived', async () => {
+    const { map, nativeProps } = renderReadyMap();
+
+    map.moveCamera(CAMERA);
+    await stopAtCamera(nativeProps, CAMERA);
+
+    expect(fakeMapHandle.animateCamera).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a clamped camera after the last retry', async () => {
+    const onCameraChange = jest.fn();
+    const { map, nativeProps } = renderReadyMap({ onCameraChange });
+
+    map.moveCamera(CAMERA);
+    await stopAtCamera(nativeProps, INTERMEDIATE_CAMERA);
+    await stopAtCamera(nativeProps, INTERMEDIATE_CAMERA);
+    await stopAtCamera(nativeProps, INTERMEDIATE_CAMERA);
+
+    expect(onCameraChange).toHaveBeenCalledWith(INTERMEDIATE_CAMERA);
+  });
+});
+
 describe('presses', () => {
   it.each(['onPress', 'onLongPress'])('calls %s with normalized coordinates', (handlerName) => {
     const handler = jest.fn();
