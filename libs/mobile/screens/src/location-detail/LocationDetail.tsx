@@ -14,6 +14,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContactCard } from '../components/ContactCard';
 import { HiddenCategoryNotice } from '../components/HiddenCategoryNotice';
+import { LocationHeading } from '../components/LocationHeading';
 import { useShowMap } from '../navigation/useShowMap';
 import { PendingSyncLabel } from '../sync-status/PendingSyncLabel';
 import { DeleteLocationButton } from './DeleteLocationButton';
@@ -51,14 +52,7 @@ export function LocationDetail({ location }: { location: Location }): ReactEleme
               <CategoryBadge category={category} />
               <PendingSyncLabel location={location} />
             </View>
-            <Text role="heading" variant="title" selectable>
-              {location.name}
-            </Text>
-            {location.address !== null && (
-              <Text variant="caption" color="textSecondary" selectable>
-                {location.address}
-              </Text>
-            )}
+            <LocationHeading location={location} />
           </View>
           <DetailActions location={location} />
           <HiddenCategoryNotice category={category} />

@@ -21,6 +21,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// iOS 26 would otherwise take a rightward pan of a map or a photo for the back gesture.
+const EDGE_GESTURE_OPTIONS = { fullScreenGestureEnabled: false };
+
 function ScreenFocusProvider({ children }: { children: ReactElement }): ReactElement {
   return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
 }
@@ -43,13 +46,21 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
         <Stack.Screen name="CoordinateEntry" component={CoordinateEntryScreen} />
-        <Stack.Screen name="PinPlacement" component={PinPlacementScreen} />
-        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
+        <Stack.Screen
+          name="PinPlacement"
+          component={PinPlacementScreen}
+          options={EDGE_GESTURE_OPTIONS}
+        />
+        <Stack.Screen
+          name="LocationEditor"
+          component={LocationEditorScreen}
+          options={EDGE_GESTURE_OPTIONS}
+        />
         <Stack.Screen name="LocationDetail" component={LocationDetailScreen} />
         <Stack.Screen
           name="CoverViewer"
           component={CoverViewerScreen}
-          options={{ animation: 'fade' }}
+          options={{ ...EDGE_GESTURE_OPTIONS, animation: 'fade' }}
         />
         <Stack.Screen name="CategoryLocations" component={CategoryLocationsScreen} />
         <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
