@@ -28,6 +28,7 @@ it.each([
   ['שָׁלוֹם', 'שלום'],
   ['Haupt\u00ADbahnhof', 'hauptbahnhof'],
   ['no\u00A0break', 'no break'],
+  ['\u0662\u06F6', '26'],
   ['❤️', '❤'],
 ])('folds %s and %s alike', (first, second) => {
   expect(foldSearchText(first)).toBe(foldSearchText(second));

@@ -1,3 +1,5 @@
+import { convertArabicDigits } from '../text';
+
 const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
 
 // Accents, Hebrew and Arabic vowel points and variation selectors. The marks of Indic scripts, Thai
@@ -5,8 +7,8 @@ const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
 const OPTIONAL_MARKS =
   '\\u0300-\\u036F\\u0591-\\u05BD\\u05BF-\\u05C7\\u064B-\\u065F\\u0670\\uFE00-\\uFE0F';
 const FORMAT_CHARACTERS = '\\u00AD\\u0640\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
+const ARABIC_DIGITS = '\\u0660-\\u0669\\u06F0-\\u06F9';
 const APOSTROPHES = "'`‘’‛′ʹʻʼʾʿ׳";
-const KATAKANA = /[ァ-ヶ]/;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 
 /** Lowercase letters that Unicode does not decompose, and what people type for them. */
@@ -34,12 +36,18 @@ const REPLACED_LETTERS = Object.keys(REPLACEMENT_BY_LETTER).join('');
 
 // One pattern for all, because each pass over the text is slow without a JIT.
 const FOLDED_CHARACTERS = new RegExp(
-  `[${OPTIONAL_MARKS}${FORMAT_CHARACTERS}${APOSTROPHES}${REPLACED_LETTERS}ァ-ヶ]`,
+  `[${OPTIONAL_MARKS}${FORMAT_CHARACTERS}${ARABIC_DIGITS}${APOSTROPHES}${REPLACED_LETTERS}ァ-ヶ]`,
   'g',
 );
 
 function foldCharacter(character: string): string {
-  return KATAKANA.test(character)
+  if (
+    (character >= '\u0660' && character <= '\u0669') ||
+    (character >= '\u06F0' && character <= '\u06F9')
+  ) {
+    return convertArabicDigits(character);
+  }
+  return character >= 'ァ' && character <= 'ヶ'
     ? String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET)
     : (REPLACEMENT_BY_LETTER[character] ?? '');
 }

@@ -18,7 +18,8 @@ const SEPARATORS = new Set<string | undefined>(WORD_SEPARATORS);
 /** A query word, with everything about it that is the same for all entries. */
 export interface SearchTerm {
   word: string;
-  spacedWord: string;
+  /** Finds a later occurrence that starts a word. Null for one letter, which is in nearly all text. */
+  spacedWord: string | null;
   /** Null if no category has the word, which saves a lookup for each entry. */
   rankByCategoryId: ReadonlyMap<string | null, number> | null;
 }
@@ -34,7 +35,11 @@ function rankCategory({ name }: DisplayCategory, word: string): number {
 export function buildSearchTerm(word: string, categories: readonly DisplayCategory[]): SearchTerm {
   const ranks = new Map(categories.map((category) => [category.id, rankCategory(category, word)]));
   const isInCategory = [...ranks.values()].some((rank) => rank !== ABSENT_RANK);
-  return { word, spacedWord: ` ${word}`, rankByCategoryId: isInCategory ? ranks : null };
+  return {
+    word,
+    spacedWord: word.length > 1 ? ` ${word}` : null,
+    rankByCategoryId: isInCategory ? ranks : null,
+  };
 }
 
 /** `index` is that of the term's first occurrence in the entry's text. */
@@ -43,7 +48,10 @@ function rankText(entry: SearchEntry, term: SearchTerm, index: number): number {
   if (index === 0) {
     return SEPARATORS.has(text[term.word.length]) ? NAME_FIRST_WORD_RANK : NAME_START_RANK;
   }
-  const wordIndex = SEPARATORS.has(text[index - 1]) ? index : text.indexOf(term.spacedWord, index);
+  let wordIndex = index;
+  if (!SEPARATORS.has(text[index - 1])) {
+    wordIndex = term.spacedWord === null ? -1 : text.indexOf(term.spacedWord, index);
+  }
   if (index < nameEnd) {
     return wordIndex !== -1 && wordIndex < nameEnd ? NAME_WORD_RANK : INSIDE_NAME_RANK;
   }
@@ -63,7 +71,8 @@ export function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[]): num
     let rank = index === -1 ? ABSENT_RANK : rankText(entry, term, index);
     if (rank > CATEGORY_WORD_RANK && term.rankByCategoryId) {
       const ranks = term.rankByCategoryId;
-      rank = Math.min(rank, ranks.get(entry.location.categoryId) ?? ranks.get(null) ?? rank);
+      const categoryRank = ranks.get(entry.categoryId) ?? ranks.get(null) ?? rank;
+      rank = categoryRank < rank ? categoryRank : rank;
     }
     if (rank === ABSENT_RANK) {
       return null;

@@ -8,14 +8,15 @@ export interface SearchEntry {
   text: string;
   nameEnd: number;
   addressEnd: number;
+  categoryId: string | null;
 }
 
 export const getSearchEntry = memoizeByIdentity((location: Location): SearchEntry => {
-  const { name, address, infoText } = location;
+  const { name, address, infoText, categoryId } = location;
   // A name and an address hold no line break.
   const text = foldSearchText(`${name}\n ${address ?? ''}\n ${infoText ?? ''}`);
   const nameEnd = text.indexOf('\n');
-  return { location, text, nameEnd, addressEnd: text.indexOf('\n', nameEnd + 1) };
+  return { location, text, nameEnd, addressEnd: text.indexOf('\n', nameEnd + 1), categoryId };
 });
 
 /** After an edit, only the edited locations are folded again. */

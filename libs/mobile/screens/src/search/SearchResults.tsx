@@ -5,6 +5,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationRow } from '../components/LocationRow';
+import { useIncrementalItems } from '../hooks/useIncrementalItems';
 import { useStableCallback } from '../hooks/useStableCallback';
 import type { MapTarget } from '../navigation/routes';
 import { NewLocationOptions } from './NewLocationOptions';
@@ -23,6 +24,7 @@ export const SearchResults = memo(function SearchResults({
   onTargetSelect,
 }: SearchResultsProps): ReactElement {
   const locations = useLocationSearch(query);
+  const incrementalListProps = useIncrementalItems(locations);
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Location>>(null);
   const matchCount = query === '' ? null : locations.length;
@@ -58,7 +60,7 @@ export const SearchResults = memo(function SearchResults({
   return (
     <FlashList
       ref={list}
-      data={locations}
+      {...incrementalListProps}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
