@@ -42,7 +42,13 @@ export function CoordinateButton({
       >
         <View style={styles.pill}>
           <Icon glyph={Pencil} size={13} color="primary" />
-          <Text variant="footnote" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+          <Text
+            variant="footnote"
+            // A second line would cover the map provider's logo.
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
             {hint && coordinateFormat === 'decimal' && (
               <Text variant="footnote" color="textSecondary">{` · ${hint}`}</Text>

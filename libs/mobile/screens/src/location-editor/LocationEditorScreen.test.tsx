@@ -98,7 +98,7 @@ describe('a new location', () => {
     const { api } = await openAddMenu();
     api.geocoderResults = [{ ...DRAFT_POSITION, title: 'Navy Pier', subtitle: 'Chicago' }];
     await pressInSheet(/Search address/);
-    await fillField('Street, shop or landmark', 'navy');
+    await fillField('Address or landmark', 'navy');
     await pressButton(/Navy Pier/);
     await saveLocation();
 
