@@ -17,14 +17,19 @@ export const countRemoteOnlyPhotos = memoizeByIdentity(
     [...photos.values()].filter(({ localUri }) => localUri === null).length,
 );
 
-const collectCoverIds = memoizeByIdentity(
-  (locations: readonly Location[]) =>
-    new Set(locations.flatMap(({ coverPhotoId }) => coverPhotoId ?? [])),
-);
+const indexByCoverId = memoizeByIdentity((locations: readonly Location[]) => {
+  const locationsByCoverId = new Map<string, Location>();
+  for (const location of locations) {
+    if (location.coverPhotoId !== null) {
+      locationsByCoverId.set(location.coverPhotoId, location);
+    }
+  }
+  return locationsByCoverId;
+});
 
-/** The `coverPhotoId` of every live location. */
-export function selectCoverIds(state: CatalogState): ReadonlySet<string> {
-  return collectCoverIds(selectLocations(state));
+/** The live locations that have a cover. */
+export function selectLocationsByCoverId(state: CatalogState): ReadonlyMap<string, Location> {
+  return indexByCoverId(selectLocations(state));
 }
 
 /** True while `location` or its cover has a change for the account. A local catalog has none. */

@@ -11,7 +11,7 @@ interface CodeFieldProps {
   onChangeCode: (code: string) => void;
 }
 
-/** Six boxes drawn under one invisible input, so that autofill, paste and screen readers work. */
+/** Six boxes drawn over one input, so that autofill, paste and screen readers work. */
 export function CodeField({ code, errorMessage, onChangeCode }: CodeFieldProps): ReactElement {
   const styles = useStyles();
   const colorScheme = useThemeScheme();
@@ -20,6 +20,19 @@ export function CodeField({ code, errorMessage, onChangeCode }: CodeFieldProps):
   return (
     <View style={styles.field}>
       <View>
+        {/* No maxLength, which would cut a pasted "123 456". No caretHidden, which disables pasting on Android. */}
+        <TextInput
+          aria-label="Six-digit code"
+          value={code}
+          autoFocus
+          autoComplete="one-time-code"
+          inputMode="numeric"
+          keyboardAppearance={colorScheme}
+          onChangeText={(text) => onChangeCode(parseSignInCode(text, code))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
             <View
@@ -40,19 +53,6 @@ export function CodeField({ code, errorMessage, onChangeCode }: CodeFieldProps):
             </View>
           ))}
         </View>
-        {/* No maxLength, which would cut a pasted "123 456". No caretHidden, which disables pasting on Android. */}
-        <TextInput
-          aria-label="Six-digit code"
-          value={code}
-          autoFocus
-          autoComplete="one-time-code"
-          inputMode="numeric"
-          keyboardAppearance={colorScheme}
-          onChangeText={(text) => onChangeCode(parseSignInCode(text, code))}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={styles.input}
-        />
       </View>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
@@ -61,7 +61,13 @@ export function CodeField({ code, errorMessage, onChangeCode }: CodeFieldProps):
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.sm },
-  boxes: { flexDirection: 'row', gap: spacing.sm },
+  // They cover the input and pass touches to it. iOS sends none to a transparent input.
+  boxes: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   box: {
     flex: 1,
     height: 58,
@@ -81,7 +87,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: '100%',
     // With text this small, a tap on any box puts the caret after the last digit.
     fontSize: 1,
-    // iOS sends no touches to a view whose opacity is 0.01 or less.
-    opacity: 0.02,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

@@ -2,7 +2,7 @@ import { getCoverFileName } from '@pinfold/domain';
 import { StorageWriteError } from '../../storage';
 import { buildSyncedPhoto } from '../rules/applyRemotePhoto';
 import type { DraftUpdate } from '../rules/catalogDraft';
-import { selectCoverIds } from '../selectors';
+import { selectLocationsByCoverId } from '../selectors';
 import type { SyncContext } from '../SyncContext';
 import { runAfterUndo } from '../transfers/runAfterUndo';
 
@@ -19,7 +19,7 @@ export async function downloadPhoto(context: SyncContext, id: string): Promise<D
   });
 
   return (draft) => {
-    if (selectCoverIds(catalog.store.getState()).has(id)) {
+    if (selectLocationsByCoverId(catalog.store.getState()).has(id)) {
       draft.photos.put(buildSyncedPhoto(photo, getCoverFileName(id)));
     } else {
       void coverFiles.deleteCover(id);

@@ -1,6 +1,6 @@
-import type { Photo } from '@pinfold/domain';
+import type { Location, Photo } from '@pinfold/domain';
 import type { DraftUpdate } from '../rules/catalogDraft';
-import { selectCoverIds } from '../selectors';
+import { selectLocationsByCoverId } from '../selectors';
 import type { SyncContext } from '../SyncContext';
 import { transferInBatches, type BatchOptions } from '../transfers/transferInBatches';
 import { downloadPhoto } from './downloadPhoto';
@@ -13,27 +13,34 @@ const BATCH_OPTIONS: BatchOptions = { batchSize: 15, concurrency: 3 };
 /** The returned function downloads the covers on screen, then, if unmetered, all others. */
 export function createDownloadQueue(context: SyncContext): () => Promise<void> {
   const { catalog, activity, coverRequests, services } = context;
-  // The photo record at the time of each 404. Once the feed changes it, the cover is retried.
-  const notFoundPhotos = new Map<string, Photo | undefined>();
+  // The record that named each cover at the time of its 404. Once it changes, the cover is retried.
+  const notFoundRecords = new Map<string, Photo | Location | undefined>();
   const failedIds = new Set<string>();
   let hasCheckedFiles = false;
 
+  function findNamingRecord(id: string): Photo | Location | undefined {
+    const state = catalog.store.getState();
+    return state.photos.get(id) ?? selectLocationsByCoverId(state).get(id);
+  }
+
   function canDownload(id: string): boolean {
-    const photo = catalog.store.getState().photos.get(id);
-    if (notFoundPhotos.has(id) && notFoundPhotos.get(id) === photo) {
+    if (notFoundRecords.has(id) && notFoundRecords.get(id) === findNamingRecord(id)) {
       return false;
     }
+    const photo = catalog.store.getState().photos.get(id);
     // A running pull may be about to deliver an absent record.
     return photo ? photo.localUri === null : !activity.getState().recordSync.isRunning;
   }
 
   function selectBatch(): string[] {
-    const coverIds = selectCoverIds(catalog.store.getState());
+    const locationsByCoverId = selectLocationsByCoverId(catalog.store.getState());
     const requestedIds = new Set([...coverRequests].map(({ photoId }) => photoId));
-    const shownIds = [...requestedIds].filter((id) => coverIds.has(id) && canDownload(id));
+    const shownIds = [...requestedIds].filter(
+      (id) => locationsByCoverId.has(id) && canDownload(id),
+    );
     const allIds = services.network.getState().isMetered
       ? shownIds
-      : [...coverIds].filter(canDownload);
+      : [...locationsByCoverId.keys()].filter(canDownload);
     const hasNotFailed = (id: string): boolean => !failedIds.has(id);
     // Covers that failed go last, so that a damaged one blocks no other.
     const batchesByPriority = [
@@ -45,11 +52,11 @@ export function createDownloadQueue(context: SyncContext): () => Promise<void> {
   }
 
   async function tryDownload(id: string): Promise<DraftUpdate | null> {
-    const photo = catalog.store.getState().photos.get(id);
+    const namingRecord = findNamingRecord(id);
     try {
       const update = await downloadPhoto(context, id).catch(ignoreNotFound);
       if (update === null) {
-        notFoundPhotos.set(id, photo);
+        notFoundRecords.set(id, namingRecord);
       }
       return update;
     } catch (error) {

@@ -52,6 +52,20 @@ it('downloads a cover that is uploaded after its location was pulled', async () 
   expect(tablet.readCoverMarker(id)).toBe(1);
 });
 
+it('downloads a cover that a conflict restores, although it was once not found', async () => {
+  const { phone, tablet, id } = await addLocationWithCover();
+  phone.api.intercept = (request, forward) => (isPhotoRequest(request) ? null : forward());
+  await syncInOrder(phone, tablet);
+  phone.api.intercept = (_request, forward) => forward();
+  await syncInOrder(phone, tablet);
+
+  updateLocation(tablet.catalog, id, { cover: null });
+  tablet.api.hasConcurrentWriter = true;
+  await syncInOrder(tablet);
+
+  expect(tablet.readCoverMarker(id)).toBe(1);
+});
+
 it('syncs records while an upload is in flight', async () => {
   const { phone } = await addLocationWithCover();
   holdResponses(phone.api, isPhotoRequest);
