@@ -1,14 +1,14 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
-function OpenConfirmation({ onConfirm }) {
+function OpenConfirmation({ title = 'Delete?', onConfirm }) {
   const [isVisible, setIsVisible] = useState(true);
 
   return (
     <ConfirmationSheet
-      title="Delete?"
+      title={title}
       confirmLabel="Delete"
       isVisible={isVisible}
       onClose={() => setIsVisible(false)}
@@ -28,6 +28,16 @@ async function pressSheetButton(name, onConfirm) {
   await finishAnimations();
 }
 
+async function openTwoSheets() {
+  const firstSheet = <OpenConfirmation key="first" title="First" />;
+  const secondSheet = <OpenConfirmation key="second" title="Second" />;
+  render(<View>{[firstSheet]}</View>);
+  await finishAnimations();
+  screen.rerender(<View>{[firstSheet, secondSheet]}</View>);
+  await finishAnimations();
+  return { unmountFirstSheet: () => screen.rerender(<View>{[secondSheet]}</View>) };
+}
+
 describe.each(['ios', 'android'])('on %s', (platform) => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', platform));
 
@@ -45,5 +55,29 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await pressSheetButton('Cancel', onConfirm);
 
     expect(onConfirm).not.toHaveBeenCalled();
+  });
+
+  it('keeps a second sheet closed while the first is open', async () => {
+    await openTwoSheets();
+
+    expect(screen.getByRole('heading')).toHaveTextContent('First');
+  });
+
+  it('opens the second sheet after the first has closed', async () => {
+    await openTwoSheets();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await finishAnimations();
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Second');
+  });
+
+  it('opens the second sheet after the first is unmounted', async () => {
+    const { unmountFirstSheet } = await openTwoSheets();
+
+    unmountFirstSheet();
+    await finishAnimations();
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Second');
   });
 });

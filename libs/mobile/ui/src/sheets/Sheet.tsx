@@ -18,6 +18,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations, useColors } from '../theme';
 import { SheetPanel, type SheetHeading } from './SheetPanel';
+import { useSheetLock } from './useSheetLock';
 
 /** False inside a screen that another one covers, as when a link arrives. Its sheets then close. */
 export const ScreenFocusContext = createContext(true);
@@ -45,6 +46,7 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
   const durationMs = useReducedMotion() ? 1 : durations.medium;
   const pendingAction = useRef<(() => void) | undefined>(undefined);
   const isScreenFocused = useContext(ScreenFocusContext);
+  const { canOpen, acquireLock, releaseLock } = useSheetLock(isScreenFocused);
 
   useEffect(() => {
     if (isVisible && !isScreenFocused) {
@@ -57,7 +59,13 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
     onClose();
   }
 
-  function runPendingAction(): void {
+  function handleOpening(): void {
+    acquireLock();
+    Keyboard.dismiss();
+  }
+
+  function handleDismissal(): void {
+    releaseLock();
     const action = pendingAction.current;
     pendingAction.current = undefined;
     action?.();
@@ -65,12 +73,12 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
 
   // On iOS, `onModalHide` fires before the view controller has been dismissed.
   const dismissalHandler =
-    Platform.OS === 'ios' ? { onDismiss: runPendingAction } : { onModalHide: runPendingAction };
+    Platform.OS === 'ios' ? { onDismiss: handleDismissal } : { onModalHide: handleDismissal };
 
   return (
     <Modal
       aria-label={heading.title}
-      isVisible={isVisible}
+      isVisible={isVisible && canOpen}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -83,10 +91,12 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
+      // With the native driver, the panel would otherwise flash after it has slid out.
+      hideModalContentWhileAnimating
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
-      onModalWillShow={Keyboard.dismiss}
+      onModalWillShow={handleOpening}
       style={styles.modal}
       {...dismissalHandler}
     >
