@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useInitialKeyboardInset } from './useInitialKeyboardInset';
 
 interface KeyboardPaddingProps {
   isEnabled?: boolean;
@@ -14,8 +15,14 @@ export function KeyboardPadding({
   isEnabled = true,
   children,
 }: KeyboardPaddingProps): ReactElement {
+  const marginBottom = useInitialKeyboardInset();
+
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={isEnabled} style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isEnabled}
+      style={[styles.container, { marginBottom }]}
+    >
       {children}
     </KeyboardAvoidingView>
   );
