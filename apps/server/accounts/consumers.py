@@ -1,5 +1,7 @@
 import asyncio
 import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from enum import IntEnum
 from typing import Any
 
@@ -19,12 +21,10 @@ from core.serialization import validate_data
 logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# channels_redis silently drops a group membership after 24 hours.
-MAX_CONNECTION_SECONDS = 12 * 60 * 60
+RENEWAL_INTERVAL_SECONDS = 60
 
 
 class CloseCode(IntEnum):
-    RECONNECT = 1012
     SERVICE_UNAVAILABLE = 1013
     UNAUTHORIZED = 4401
     AUTHENTICATION_TIMEOUT = 4408
@@ -41,30 +41,32 @@ class ChangesConsumer(AsyncWebsocketConsumer):
     """Expects `{ token }`, then sends `{ cursor }` at once and after each write of the account."""
 
     group_name: str | None = None
-    close_timer: asyncio.Task[None] | None = None
+    timer: asyncio.Task[None] | None = None
+    highest_sent_cursor = -1
     is_open = False
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
-            await super().__call__(scope, receive, send)
-        except (RedisError, OperationalError) as error:
-            logger.warning("Closed a socket after %s", type(error).__name__)
-            await self.close(CloseCode.SERVICE_UNAVAILABLE)
+            async with self.close_on_error():
+                await super().__call__(scope, receive, send)
         finally:
-            self.cancel_close_timer()
+            self.cancel_timer()
 
     async def connect(self) -> None:
         await self.accept()
         self.is_open = True
-        self.start_close_timer(AUTHENTICATION_TIMEOUT_SECONDS, CloseCode.AUTHENTICATION_TIMEOUT)
+        self.timer = asyncio.create_task(self.close_after_authentication_timeout())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.group_name is not None or not self.is_open:
             return
-        try:
-            await self.subscribe_to_account(text_data or bytes_data or "")
-        except (orjson.JSONDecodeError, ValidationError, AuthenticationFailed):
-            await self.close(CloseCode.UNAUTHORIZED)
+        self.cancel_timer()
+        message = text_data or bytes_data or ""
+        self.group_name = get_group_name(await authenticate_message(message))
+        await self.subscribe_to_group(self.group_name, message)
+        self.timer = asyncio.create_task(
+            self.renew_subscription_periodically(self.group_name, message)
+        )
 
     async def disconnect(self, code: int) -> None:
         self.is_open = False
@@ -77,29 +79,42 @@ class ChangesConsumer(AsyncWebsocketConsumer):
             self.is_open = False
             await super().close(code, reason)
 
-    async def subscribe_to_account(self, message: str | bytes) -> None:
-        self.group_name = get_group_name(await authenticate_message(message))
-        await self.channel_layer.group_add(self.group_name, self.channel_name)
-        # Read again: a write or a sign-out before group_add sent no notice to this socket.
-        account = await authenticate_message(message)
-        self.start_close_timer(MAX_CONNECTION_SECONDS, CloseCode.RECONNECT)
-        await self.send_cursor({"cursor": account.latest_revision})
-
     async def send_cursor(self, notice: dict[str, Any]) -> None:
         if self.is_open:
+            self.highest_sent_cursor = max(self.highest_sent_cursor, notice["cursor"])
             await self.send(orjson.dumps({"cursor": notice["cursor"]}).decode())
 
     async def close_unauthorized(self, notice: dict[str, Any]) -> None:
         await self.close(CloseCode.UNAUTHORIZED)
 
-    def start_close_timer(self, delay_seconds: float, code: CloseCode) -> None:
-        async def close_after_delay() -> None:
-            await asyncio.sleep(delay_seconds)
-            await self.close(code)
+    async def subscribe_to_group(self, group_name: str, message: str | bytes) -> None:
+        await self.channel_layer.group_add(group_name, self.channel_name)
+        # Read after group_add: an earlier write or sign-out sent no notice to this socket.
+        account = await authenticate_message(message)
+        if account.latest_revision > self.highest_sent_cursor:
+            await self.send_cursor({"cursor": account.latest_revision})
 
-        self.cancel_close_timer()
-        self.close_timer = asyncio.create_task(close_after_delay())
+    async def renew_subscription_periodically(self, group_name: str, message: str | bytes) -> None:
+        # The channel layer can lose a notice or a sign-out, and expires group memberships.
+        async with self.close_on_error():
+            while self.is_open:
+                await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
+                await self.subscribe_to_group(group_name, message)
 
-    def cancel_close_timer(self) -> None:
-        if self.close_timer is not None:
-            self.close_timer.cancel()
+    async def close_after_authentication_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    @asynccontextmanager
+    async def close_on_error(self) -> AsyncIterator[None]:
+        try:
+            yield
+        except (orjson.JSONDecodeError, ValidationError, AuthenticationFailed):
+            await self.close(CloseCode.UNAUTHORIZED)
+        except (RedisError, OperationalError) as error:
+            logger.warning("Closed a socket after %s", type(error).__name__)
+            await self.close(CloseCode.SERVICE_UNAVAILABLE)
+
+    def cancel_timer(self) -> None:
+        if self.timer is not None:
+            self.timer.cancel()

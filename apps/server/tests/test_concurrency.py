@@ -1,20 +1,26 @@
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 
+from django.db import connection, transaction
+
 from accounts.codes import issue_code
 from catalog.models import Location
+from catalog.serializers import LocationWriteSerializer
+from catalog.services import save_location
+from core.serialization import validate_data
 from tests.support.api import (
     create_location_with_cover,
     create_record,
     delete_record,
     list_entries,
     pull_all_pages,
+    pull_page,
     put_photo,
     put_record,
     update_record,
     verify_code,
 )
-from tests.support.builders import build_image, generate_id
+from tests.support.builders import build_image, build_location, generate_id
 from tests.support.codes import get_incorrect_code
 from tests.support.processes import wait_until
 
@@ -25,6 +31,12 @@ def count_parallel_statuses(send_request, request_count):
     with ThreadPoolExecutor(request_count) as pool:
         futures = [pool.submit(send_request) for _ in range(request_count)]
     return Counter(future.result().status_code for future in futures)
+
+
+def is_blocking_another_transaction():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
 
 
 def test_parallel_incorrect_codes_get_five_attempts_in_total(live_device):
@@ -90,6 +102,18 @@ def test_unresponsive_geocoder_delays_no_sync(live_device, photon, settings):
 
     # Had the pull waited for a thread, a search would have timed out first.
     assert {search.result().status_code for search in searches} == {200}
+
+
+def test_reader_misses_no_write_that_commits_slowly(live_device, account):
+    values = validate_data(LocationWriteSerializer, build_location())
+
+    with ThreadPoolExecutor() as pool, transaction.atomic():
+        save_location(account, generate_id(), **values)
+        later_write = pool.submit(create_record, live_device, "locations")
+        wait_until(lambda: later_write.done() or is_blocking_another_transaction())
+        first_page = pull_page(live_device)
+
+    assert len(list_entries(first_page, pull_page(live_device, first_page["cursor"]))) == 2
 
 
 def test_polling_reader_misses_no_write_of_parallel_writers(live_device):

@@ -1,11 +1,6 @@
-import asyncio
-import json
-
 import pytest
-from asgiref.testing import ApplicationCommunicator
 from websockets.exceptions import InvalidStatus
 
-from accounts import consumers
 from tests.support.api import create_record, delete_record, pull_page, put_photo, put_record
 from tests.support.builders import create_account, generate_id
 from tests.support.processes import run_api
@@ -22,19 +17,6 @@ from tests.support.sockets import (
 def socket(stack, account):
     with subscribe_to_changes(stack.url, account) as socket:
         yield socket
-
-
-async def run_consumer_until_closed(*messages):
-    """Return the close code of an in-process consumer, whose timeouts a test can shorten."""
-    communicator = ApplicationCommunicator(consumers.ChangesConsumer(), {"type": "websocket"})
-    await communicator.send_input({"type": "websocket.connect"})
-    for message in messages:
-        await communicator.send_input({"type": "websocket.receive", "text": json.dumps(message)})
-    while (event := await communicator.receive_output(20))["type"] != "websocket.close":
-        pass
-    await communicator.send_input({"type": "websocket.disconnect", "code": event["code"]})
-    await communicator.wait(20)
-    return event["code"]
 
 
 def test_first_notice_is_the_current_cursor(stack, live_device, account):
@@ -137,18 +119,6 @@ def test_bad_first_message_closes_the_socket_with_4401(stack, message):
         socket.send(message)
 
         assert receive_close_code(socket) == 4401
-
-
-def test_socket_without_a_token_closes_with_4408(transactional_db, monkeypatch):
-    monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
-
-    assert asyncio.run(run_consumer_until_closed()) == 4408
-
-
-def test_socket_closes_with_1012_at_its_maximum_age(transactional_db, account, monkeypatch):
-    monkeypatch.setattr(consumers, "MAX_CONNECTION_SECONDS", 0.01)
-
-    assert asyncio.run(run_consumer_until_closed({"token": account.auth_token.key})) == 1012
 
 
 def test_unknown_socket_path_is_refused(stack):

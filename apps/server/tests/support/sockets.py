@@ -26,8 +26,8 @@ def send_token(socket, token):
     socket.send(json.dumps({"token": token}))
 
 
-def receive_notice(socket):
-    return json.loads(socket.recv(TIMEOUT_SECONDS))
+def receive_notice(socket, timeout_seconds=TIMEOUT_SECONDS):
+    return json.loads(socket.recv(timeout_seconds))
 
 
 def receive_close_code(socket):
