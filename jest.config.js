@@ -26,7 +26,7 @@ function createPhoneProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     fakeTimers: { enableGlobally: true },
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/test/render/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/render/setup.ts'],
     testMatch,
