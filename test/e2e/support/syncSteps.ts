@@ -18,7 +18,8 @@ export async function submitEmail(page: Page, email: string) {
 }
 
 export async function enterCode(page: Page, code: string) {
-  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByLabel('Six-digit code').click();
+  await page.keyboard.type(code);
 }
 
 /** Enters the code that the server mails to `email`. */
