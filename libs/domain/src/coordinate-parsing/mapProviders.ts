@@ -38,7 +38,7 @@ function listGoogleCandidates(link: LinkParts): Candidates {
   return [
     joinPair(lastMarker?.[1], lastMarker?.[2]),
     /\/(?:place|search)\/([^/]+)/.exec(link.path)?.[1],
-    ...getParameters(link, ['q', 'query', 'viewpoint', 'cbll', 'll', 'center', 'sll']),
+    ...getParameters(link, ['q', 'query', 'viewpoint', 'cbll', 'll', 'center']),
     /\/@(-?[\d.]+,-?[\d.]+)/.exec(link.path)?.[1],
   ];
 }

@@ -16,7 +16,8 @@ const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
   [/[º˚⁰]|DEG(?:REES?)?/g, '°'],
   [/[′‘’´`ʹʼ]|MIN(?:UTES?)?/g, "'"],
   [/[″“”„˝ʺ]|''|SEC(?:ONDS?)?/g, '"'],
-  // 41D24M13S: only after D and M does S mean seconds rather than south.
+  // The S of 41D24M13S could be south, unless both angles end with it or a hemisphere follows.
+  [/(\d)D ?(\d+)M ?([\d.,]+)S(.*\d)D ?(\d+)M ?([\d.,]+)S/, `$1°$2'$3"$4°$5'$6"`],
   [/(\d)D ?(\d+)M ?([\d.,]+)S(?= ?[NSEW])/g, `$1°$2'$3"`],
   [/(\d)D(?= ?[\d.,]+')/g, '$1°'],
   // Nautical forms: 48°51'.5N, and 48-51-30N.
@@ -30,7 +31,8 @@ const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
   [/^(?:(?:GPS|GEO|COORD(?:INATE)?S|LOCATION|POSITION|LAT [/,&]? ?LON) ?[:=]? ?)+/, ''],
   // The viewport, cut out of a Google link.
   [/^@(.+?)(?:,[\d.]+Z)?$/, '$1'],
-  [/[ .,;]+$/, ''],
+  // One mark only: an ellipsis means that digits were cut off.
+  [/ ?[.,;] ?$/, ''],
   [/^[([{<"'] ?(.*?) ?[)\]}>"']$/, '$1'],
 ];
 

@@ -20,3 +20,7 @@ it.each([
 ] as const)('rejects %j as a %s with %s', (text, axis, errorCode) => {
   expect(parseCoordinate(text, axis)).toEqual({ ok: false, errorCode });
 });
+
+it('rejects a final S that can mean seconds or south', () => {
+  expect(parseCoordinate('33d52m04S', 'latitude').ok).toBe(false);
+});

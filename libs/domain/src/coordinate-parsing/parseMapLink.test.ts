@@ -106,6 +106,7 @@ it.each([
   'https://www.google.com/maps/dir/38.5,-9.25/Porto/@40.1,-8.9,8z',
   'https://www.google.com/maps/dir/38.5,-9.25//@40.1,-8.9,8z',
   'https://maps.google.com/maps?saddr=38.5,-9.25&daddr=Porto&ll=40.1,-8.9',
+  'https://maps.google.com/maps?q=Porto&sll=37.0625,-95.677068',
   'https://maps.apple.com/?address=Rua+do+Cais+14',
   'https://www.openstreetmap.org/node/123',
 ])('finds no position in %s', (text) => expectError(text, 'linkWithoutPosition'));
@@ -121,4 +122,20 @@ it('rejects two links to different positions', () => {
 it.each(['https://example.com/?q=38.5,-9.25', 'https://maps.google.com.example.com/?q=38.5,-9.25'])(
   'does not recognize the host of %s',
   (text) => expectError(text, 'unrecognized'),
+);
+
+it.each([
+  'https://www.google.com/maps/place/A/@51.4,-0.002,17z/data=!8m2!3d51.4779!4d-5.0E-4',
+  'https://www.google.com/maps/search/?api=1&query=51.4779%2C-5e-04',
+  'https://www.openstreetmap.org/#map=17/51.4779/-5e-4',
+  'geo:51.4779,-5.0E-4',
+])('parses the exponent in %s', (text) => {
+  expect(parseCoordinatePair(text)).toMatchObject({
+    coordinates: { latitude: 51.4779, longitude: -0.0005 },
+  });
+});
+
+it.each(['google.com/maps/@37.7749,-12…', 'See https://maps.apple.com/?ll=37.7749,-122....'])(
+  'rejects the truncated link in %j',
+  (text) => expectError(text, 'truncatedLink'),
 );

@@ -1,3 +1,4 @@
+import { COORDINATE_DECIMAL_COUNT } from '../geometry';
 import { splitLink } from './linkParts';
 import { MAP_PROVIDERS, SHORT_LINK } from './mapProviders';
 import { cleanInput } from './normalizeNotation';
@@ -8,6 +9,10 @@ import { createFailure, type CoordinatePairResult } from './parseResult';
 const SPACE_INSIDE_PAIR = /([=:]-?[\d.]+,) (?=[-\d])/g;
 const LINK_PREFIX = /^(?:.*?https?:\/\/|[([<"'“‘]*)(?:www\.)?/i;
 const TRAILING_PUNCTUATION = /[.,;:!?)\]>"'”’]{1,4}$/;
+// A link that was shortened for display can end in the middle of a number.
+const ELLIPSIS = /\d[.,]?(?:…|\.{3})/;
+// Java and JavaScript write a coordinate near 0 as 5.0E-4 or 9e-7.
+const NUMBER_WITH_EXPONENT = /\d(?:\.\d+)?e-\d{1,2}(?![\d.])/gi;
 // As in "loc:1.5,2.5", "Name@1.5,2.5" and "1.5,2.5(Name)".
 const POSITION_LABEL = /^loc:|^[^(]*@|\(.+$/gi;
 
@@ -30,7 +35,13 @@ function parseWord(word: string): CoordinatePairResult | null {
   if (provider === undefined) {
     return null;
   }
-  const results = provider.listCandidates(splitLink(link)).map(parseCandidate);
+  if (ELLIPSIS.test(word)) {
+    return createFailure('truncatedLink');
+  }
+  const decimalLink = link.replace(NUMBER_WITH_EXPONENT, (number) =>
+    Number(number).toFixed(COORDINATE_DECIMAL_COUNT),
+  );
+  const results = provider.listCandidates(splitLink(decimalLink)).map(parseCandidate);
   return results.find((result) => result !== null) ?? createFailure('linkWithoutPosition');
 }
 

@@ -9,6 +9,8 @@ const SEPARATORS = / ?[,;/|&·•] *| |(?=[NSEW])|(?<=[NSEW"])/g;
 const TWO_SPACED_NUMBERS = /^[+-]?\d+ [\d.,]+$/;
 // In 4,11,23,37 nothing tells decimal commas from list commas. In 48,8584,2,2945 the lengths do.
 const SHORT_NUMBER_LIST = /^-?\d+,\d{1,2},-?\d+,\d{1,2}$/;
+// 4 11 23 37 can be split after any of its numbers.
+const FOUR_SPACED_NUMBERS = /^[+-]?(?:\d+ ){3}[\d.,]+$/;
 
 /** Returns every way to read `notation` as two angles. */
 function findAnglePairs(notation: string): AnglePair[] {
@@ -54,18 +56,19 @@ export function parsePlainPair(input: string): CoordinatePairResult {
     return createFailure('unrecognized');
   }
   const notation = normalizeNotation(input);
-  const [anglePair, ...otherPairs] = findAnglePairs(notation);
+  const [anglePair, ...otherPairs] = findAnglePairs(notation).filter((pair) => !isNumberList(pair));
 
   if (matchAngle(notation) && !TWO_SPACED_NUMBERS.test(notation)) {
     // 42,19 is two integers, or one number with a decimal comma.
     const isAlsoPair = anglePair && notation.includes(',') && convertAnglePair(anglePair).ok;
     return createFailure(isAlsoPair ? 'ambiguous' : 'incompletePair');
   }
-  if (otherPairs.length > 0 || SHORT_NUMBER_LIST.test(notation)) {
+  if (
+    otherPairs.length > 0 ||
+    SHORT_NUMBER_LIST.test(notation) ||
+    FOUR_SPACED_NUMBERS.test(notation)
+  ) {
     return createFailure('ambiguous');
   }
-  if (anglePair === undefined || isNumberList(anglePair)) {
-    return diagnoseSyntax(notation);
-  }
-  return convertAnglePair(anglePair);
+  return anglePair ? convertAnglePair(anglePair) : diagnoseSyntax(notation);
 }

@@ -19,6 +19,7 @@ export const COORDINATE_ERROR_MESSAGES = {
     'A short link doesn’t show where the place is. Open it in your browser, then copy the full link or the coordinates.',
   linkWithoutPosition:
     'That link has no coordinates in it. Drop a pin on the place in your map app, then copy its coordinates.',
+  truncatedLink: 'That link is cut off. Copy the whole link.',
   multipleLinks: 'That has more than one map link in it. Copy just one.',
 } as const;
 
