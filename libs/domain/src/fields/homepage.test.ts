@@ -10,6 +10,7 @@ it.each([
   ['\u200Eexample.com\u200B', 'https://example.com'],
   ['example.com/wine list.pdf', 'https://example.com/wine%20list.pdf'],
   ['example.com/?next=https://other.example', 'https://example.com/?next=https://other.example'],
+  ['example.com/کتاب\u200Cخانه', 'https://example.com/کتاب\u200Cخانه'],
   [' ', null],
 ])('stores %j as %j', (input, expected) => {
   expect(homepageSchema.parse(input)).toBe(expected);
@@ -30,5 +31,12 @@ it.each(['not a url', 'example', 'name@example.com', 'https:/example.com', 'tel:
     expect(homepageSchema.safeParse(input).error.issues).toMatchObject([
       { message: 'Enter a website like example.com' },
     ]);
+  },
+);
+
+it.each(['“example.com”', '«example.com»', 'example.com…', '「example.com」'])(
+  'rejects the punctuation in the host of %j',
+  (input) => {
+    expect(homepageSchema.safeParse(input).success).toBe(false);
   },
 );

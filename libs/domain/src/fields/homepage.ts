@@ -5,7 +5,8 @@ import { convertEmptyToNull, createTextSchema } from './textSchema';
 // The lookahead keeps the port in "example.com:8080" from reading as a scheme.
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 const WEB_SCHEME = /^https?:/;
-const HOST_LABEL = '[\\w\\u00A1-\\uFFFF-]+';
+// The gaps are Unicode's punctuation blocks, whose quotes and ellipses come with pasted text.
+const HOST_LABEL = '[\\w\\u00C0-\\u1FFF\\u2070-\\u2FFF\\u3005\\u3040-\\uFEFF-]+';
 const HOST = `(?:${HOST_LABEL}(?:\\.${HOST_LABEL})+\\.?|\\[[\\da-fA-F:.]+\\])`;
 // A pattern, not `new URL`, whose handling of non-ASCII hosts differs between Node and the phone.
 const WEB_URL = new RegExp(`^https?://${HOST}(?::\\d{1,5})?(?:[/?#]\\S*)?$`);

@@ -17,8 +17,16 @@ it.each(['javascript:alert(1)', 'intent://example.com', 'example.com'])(
   },
 );
 
-it('omits the trunk prefix after a country code', () => {
-  expect(buildPhoneUrl('+44 (0)20 7946 0000')).toBe('tel:+442079460000');
+it.each([
+  ['+44 (0)20 7946 0000', 'tel:+442079460000'],
+  ['(+44) (0)20 7946 0000', 'tel:+442079460000'],
+  ['0044 (0)20 7946 0000', 'tel:00442079460000'],
+])('omits the trunk prefix after the country code of %s', (phone, expected) => {
+  expect(buildPhoneUrl(phone)).toBe(expected);
+});
+
+it('keeps the trunk prefix of a national number', () => {
+  expect(buildPhoneUrl('(0)20 7946 0000')).toBe('tel:02079460000');
 });
 
 it('keeps header syntax in an e-mail address as text', () => {

@@ -20,8 +20,8 @@ export function buildHomepageUrl(homepage: string): string | null {
 }
 
 export function buildPhoneUrl(phone: string): string {
-  // In "+44 (0)20 …" the trunk prefix is not dialled after the country code.
-  const dialedNumber = phone.replace(/^(\+\d+[ -]*)\(0\)/, '$1');
+  // In "+44 (0)20 …" the trunk prefix is not dialed after the country code.
+  const dialedNumber = phone.replace(/(\d[ )-]*)\(0\)/, '$1');
   return `tel:${dialedNumber.replace(/[^\d+]/g, '')}`;
 }
 

@@ -30,7 +30,7 @@ function showLocation(sharedLocation, fragment) {
   const { name, lat, lng, homepage, phone, email } = sharedLocation;
   const coordinates = [lat.toFixed(6), lng.toFixed(6)];
   // In "+44 (0)20 …" the trunk prefix is not dialed after the country code.
-  const dialedNumber = phone.replace(/^(\+\d+[ -]*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const dialedNumber = phone.replace(/(\d[ )-]*)\(0\)/, '$1').replace(/[^\d+]/g, '');
 
   setText('name', name);
   setText('category', sharedLocation.categoryName);
