@@ -166,3 +166,28 @@ describe('a conflict copy', () => {
     expect(listAllFileNames(services)).toEqual(getCoverFileNames(photo.id));
   });
 });
+
+describe('after sync replaced a duplicate category', () => {
+  const replacementCategoryIds = new Map([['duplicate-id', 'replacement-id']]);
+
+  it('stores the replacement when the edit names the duplicate', async () => {
+    const { catalog, saveEdit, listLocations } = openEditor();
+    catalog.commit({ replacementCategoryIds });
+
+    await saveEdit({ categoryId: 'duplicate-id' });
+
+    expect(listLocations()).toMatchObject([{ categoryId: 'replacement-id' }]);
+  });
+
+  it('moves the location to another category without a conflict copy', async () => {
+    const { catalog, applyRemoteEdit, saveEdit, listLocations } = openEditor({
+      categoryId: 'duplicate-id',
+    });
+    applyRemoteEdit({ categoryId: 'replacement-id' });
+    catalog.commit({ replacementCategoryIds });
+
+    await saveEdit({ categoryId: 'other-id' });
+
+    expect(listLocations()).toMatchObject([{ categoryId: 'other-id' }]);
+  });
+});

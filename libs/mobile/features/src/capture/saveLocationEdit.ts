@@ -8,7 +8,13 @@ import {
   type LocationFields,
   type LocationFormFields,
 } from '@pinfold/domain';
-import { buildConflictCopy, findLiveRecord, updateLocation, type Catalog } from '../catalog';
+import {
+  buildConflictCopy,
+  findLiveRecord,
+  resolveCategoryId,
+  updateLocation,
+  type Catalog,
+} from '../catalog';
 import type { CoverFiles } from '../photos';
 import { buildFormValues } from './formValues';
 
@@ -23,6 +29,13 @@ export type LocationEdit = LocationFormFields & { cover?: CoverFile | null };
 type FieldName = keyof LocationFields;
 
 const COORDINATE_FIELD_NAMES: FieldName[] = ['latitude', 'longitude'];
+
+function resolveCategory<Fields extends Pick<LocationFields, 'categoryId'>>(
+  catalog: Catalog,
+  fields: Fields,
+): Fields {
+  return { ...fields, categoryId: resolveCategoryId(catalog.store.getState(), fields.categoryId) };
+}
 
 function getEditedFieldNames(baseLocation: Location, editedFields: LocationFields): FieldName[] {
   // The form cleans every field, and cleaning what another API client stored is not an edit.
@@ -67,16 +80,18 @@ async function saveConflictCopy(
 }
 
 /**
- * Saves the fields in which `edit` differs from `baseLocation`, the record that the editor opened.
- * If one of them has been given another value since, or the location was deleted, it saves `edit`
- * as a conflict copy instead. Rejects with `StorageWriteError`, with nothing saved.
+ * Saves the fields in which `submittedEdit` differs from `openedLocation`. If one of them has been
+ * given another value since the editor opened, or the location was deleted, it saves a conflict
+ * copy instead. Rejects with `StorageWriteError`, with nothing saved.
  */
 export async function saveLocationEdit(
   dependencies: EditDependencies,
-  baseLocation: Location,
-  edit: LocationEdit,
+  openedLocation: Location,
+  submittedEdit: LocationEdit,
 ): Promise<{ conflictCopy: Location | null }> {
   const { catalog } = dependencies;
+  const baseLocation = resolveCategory(catalog, openedLocation);
+  const edit = resolveCategory(catalog, submittedEdit);
   const { cover } = edit;
   const coverPhotoId = cover === undefined ? baseLocation.coverPhotoId : (cover?.id ?? null);
   const editedFields = { ...edit, coverPhotoId };

@@ -16,6 +16,7 @@ export interface CatalogChange {
   purgedCategoryIds?: readonly string[];
   purgedPhotoIds?: readonly string[];
   checkpoint?: SyncCheckpoint;
+  replacementCategoryIds?: CatalogState['replacementCategoryIds'];
 }
 
 /** Immutable. The maps include soft-deleted records; see the selectors for the live ones. */
@@ -24,6 +25,8 @@ export interface CatalogState {
   categories: ReadonlyMap<string, Category>;
   photos: ReadonlyMap<string, Photo>;
   checkpoint: SyncCheckpoint;
+  /** For each duplicate category that sync has dropped since start-up, the id of the one it kept. */
+  replacementCategoryIds: ReadonlyMap<string, string>;
   /** Storage keys whose values failed to load. Those values stay in storage. */
   unreadableKeys: readonly string[];
   /** The change that Undo would commit; null unless Undo is on offer. */

@@ -21,6 +21,10 @@ export function applyChange(state: CatalogState, change: CatalogChange): Catalog
     categories: updateRecords(state.categories, change.categories, change.purgedCategoryIds),
     photos: updateRecords(state.photos, change.photos, change.purgedPhotoIds),
     checkpoint: change.checkpoint ?? state.checkpoint,
+    replacementCategoryIds: new Map([
+      ...state.replacementCategoryIds,
+      ...(change.replacementCategoryIds ?? []),
+    ]),
   };
 }
 

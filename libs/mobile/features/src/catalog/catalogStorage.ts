@@ -14,6 +14,8 @@ const LOCATION_PREFIX = 'location/';
 const CATEGORY_PREFIX = 'category/';
 const PHOTO_PREFIX = 'photo/';
 const CHECKPOINT_KEY = 'checkpoint';
+// Matches no account, so a sign-in asks before it uploads the records.
+const UNKNOWN_ACCOUNT_CHECKPOINT: SyncCheckpoint = { accountId: 'unknown', cursor: 0 };
 
 export function readCatalogState(storage: KeyValueStore): CatalogState {
   const locations = new Map<string, Location>();
@@ -49,8 +51,19 @@ export function readCatalogState(storage: KeyValueStore): CatalogState {
       unreadableKeys.push(key);
     }
   });
+  if (unreadableKeys.includes(CHECKPOINT_KEY)) {
+    checkpoint = UNKNOWN_ACCOUNT_CHECKPOINT;
+  }
 
-  return { locations, categories, photos, checkpoint, unreadableKeys, undoChange: null };
+  return {
+    locations,
+    categories,
+    photos,
+    checkpoint,
+    replacementCategoryIds: new Map(),
+    unreadableKeys,
+    undoChange: null,
+  };
 }
 
 function buildEntries(

@@ -4,8 +4,8 @@ import { buildDeletedRecord, buildEditedRecords, buildNewRecord } from './record
 import { findLiveRecords, selectCategories } from './selectors';
 import { commitWithUndo } from './undo';
 
-/** Adds a visible category after all others. */
-export function createCategory(
+/** Builds a visible category after all others, without committing it. */
+export function buildNewCategory(
   catalog: Catalog,
   values: CategoryFormValues,
   id = catalog.createId(),
@@ -16,7 +16,15 @@ export function createCategory(
     isVisibleOnMap: true,
     sortOrder: (lastCategory?.sortOrder ?? -1) + 1,
   };
-  const category = { ...buildNewRecord(catalog, id), ...fields, baseFields: fields };
+  return { ...buildNewRecord(catalog, id), ...fields, baseFields: fields };
+}
+
+export function createCategory(
+  catalog: Catalog,
+  values: CategoryFormValues,
+  id?: string,
+): Category {
+  const category = buildNewCategory(catalog, values, id);
   catalog.commit({ categories: [category] });
   return category;
 }

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { useFeatures } from '../app/FeaturesContext';
 import { useSetting } from '../settings';
 import type { CatalogState } from './Catalog';
-import { findLiveRecord, selectCategories, selectLocations } from './selectors';
+import { findLiveRecord, resolveCategoryId, selectCategories, selectLocations } from './selectors';
 
 export function useCatalogState<Selection>(
   selector: (state: CatalogState) => Selection,
@@ -46,7 +46,9 @@ export function useDisplayCategories(): readonly DisplayCategory[] {
 
 /** Uncategorised unless `categoryId` names a live category. */
 export function useDisplayCategory(categoryId: string | null): DisplayCategory {
-  const category = useCatalogState((state) => findLiveRecord(state.categories, categoryId));
+  const category = useCatalogState((state) =>
+    findLiveRecord(state.categories, resolveCategoryId(state, categoryId)),
+  );
   const uncategorized = useUncategorized();
   return category ?? uncategorized;
 }

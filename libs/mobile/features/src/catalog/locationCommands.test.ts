@@ -108,3 +108,16 @@ describe('with Undo', () => {
     expect(() => updateLocation(catalog, location.id, { name: 'Kiosk' })).toThrow(location.id);
   });
 });
+
+it('stores a new location in the replacement of a duplicate category', () => {
+  const { catalog } = openTestCatalog();
+  catalog.commit({ replacementCategoryIds: new Map([['duplicate-id', 'replacement-id']]) });
+
+  const location = createLocation(
+    catalog,
+    buildLocationInput({ categoryId: 'duplicate-id' }),
+    'longPress',
+  );
+
+  expect(location.categoryId).toBe('replacement-id');
+});

@@ -16,7 +16,7 @@ import {
   buildNewRecord,
   getUnsyncedState,
 } from './recordEdits';
-import { findLiveRecords } from './selectors';
+import { findLiveRecords, resolveCategoryId } from './selectors';
 import { commitWithUndo } from './undo';
 
 /** A location's editable fields, with the cover as its file, which must already be written. */
@@ -38,13 +38,14 @@ function buildCoverPhotos(catalog: Catalog, locationId: string, cover?: CoverFil
   return [{ ...cover, locationId, localUri, remoteRecordName: null, syncState }];
 }
 
-function buildNewLocation(
+export function buildNewLocation(
   catalog: Catalog,
   input: LocationInput,
   source: LocationSource,
 ): NewLocationRecords {
+  const categoryId = resolveCategoryId(catalog.store.getState(), input.categoryId);
   const fields = pickFields(
-    { ...input, coverPhotoId: input.cover?.id ?? null },
+    { ...input, categoryId, coverPhotoId: input.cover?.id ?? null },
     LOCATION_FIELD_NAMES,
   );
   const location = { ...buildNewRecord(catalog), ...fields, source };

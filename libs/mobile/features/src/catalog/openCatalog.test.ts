@@ -1,6 +1,8 @@
 import { buildLocation, buildLocationInput, openTestCatalog } from '@pinfold/test/builders';
+import { isLinkedToOtherAccount } from '../account/catalogLink';
 import { StorageWriteError } from '../storage';
 import { createLocation } from './locationCommands';
+import { openCatalog } from './openCatalog';
 
 describe.each([
   ['truncated JSON', '{"id":"damaged","name":"Ki'],
@@ -44,4 +46,11 @@ it('leaves the state unchanged when a write fails', () => {
     StorageWriteError,
   );
   expect(catalog.store.getState()).toBe(previousState);
+});
+
+it('treats a catalog with an unreadable checkpoint as linked to another account', () => {
+  const { storage } = openTestCatalog({ locations: [buildLocation({ syncState: 'synced' })] });
+  storage.setString('checkpoint', '{"accountId":"fir');
+
+  expect(isLinkedToOtherAccount(openCatalog(storage), 'second-account-id')).toBe(true);
 });

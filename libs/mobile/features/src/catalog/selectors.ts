@@ -46,3 +46,12 @@ export function selectLocations(state: CatalogState): readonly Location[] {
 export function selectCategories(state: CatalogState): readonly Category[] {
   return listCategories(state.categories);
 }
+
+/** An open draft can still name a duplicate category that sync has replaced. */
+export function resolveCategoryId(state: CatalogState, categoryId: string | null): string | null {
+  // A replaced category returns if the user switches back to the account that holds it.
+  if (categoryId === null || state.categories.has(categoryId)) {
+    return categoryId;
+  }
+  return state.replacementCategoryIds.get(categoryId) ?? categoryId;
+}

@@ -1,5 +1,5 @@
 import type { CategoryFormValues, Location, SharedLocation } from '@pinfold/domain';
-import { createCategory, createLocation, type Catalog } from '../catalog';
+import { buildNewCategory, buildNewLocation, createLocation, type Catalog } from '../catalog';
 
 /** An existing category (a null `id` is Uncategorised), or the values of one to create. */
 export type ImportCategory = { id: string | null } | CategoryFormValues;
@@ -9,7 +9,16 @@ export function importLocation(
   sharedLocation: SharedLocation,
   category: ImportCategory,
 ): Location {
-  const categoryId = 'id' in category ? category.id : createCategory(catalog, category).id;
-  const input = { ...sharedLocation, categoryId, cover: null, isFavorite: false };
-  return createLocation(catalog, input, 'import');
+  const input = { ...sharedLocation, cover: null, isFavorite: false };
+  if ('id' in category) {
+    return createLocation(catalog, { ...input, categoryId: category.id }, 'import');
+  }
+  const newCategory = buildNewCategory(catalog, category);
+  const { location } = buildNewLocation(
+    catalog,
+    { ...input, categoryId: newCategory.id },
+    'import',
+  );
+  catalog.commit({ locations: [location], categories: [newCategory] });
+  return location;
 }
