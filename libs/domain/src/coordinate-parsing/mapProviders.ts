@@ -20,7 +20,7 @@ function joinPair(latitude?: string, longitude?: string): string | undefined {
 function listGeoUriCandidates({ path, parameters }: LinkParts): Candidates {
   const [latitude, longitude] = path.slice('geo:'.length).split(/[,;]/);
   const query = parameters.get('q');
-  // Android writes 0,0 when the query alone names the place.
+  // Android writes 0,0 when the query alone names the location.
   const isPlaceholder = query !== undefined && Number(latitude) === 0 && Number(longitude) === 0;
   const isWgs84Position = /^geo:[^,]+(?:,[^,]+){1,2}$/i.test(path) && !/;crs=(?!wgs84)/i.test(path);
   return isWgs84Position && !isPlaceholder ? [query, joinPair(latitude, longitude)] : [query];
@@ -33,7 +33,7 @@ function listGoogleCandidates(link: LinkParts): Candidates {
   if (routeStops || destinations.length > 0) {
     return [...destinations, routeStops?.pop()];
   }
-  // Earlier markers belong to places that the user viewed before this one.
+  // Earlier markers belong to locations that the user viewed before this one.
   const lastMarker = [...link.path.matchAll(/!3d(-?[\d.]+)!4d(-?[\d.]+)/g)].pop();
   return [
     joinPair(lastMarker?.[1], lastMarker?.[2]),

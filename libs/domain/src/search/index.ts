@@ -1,5 +1,5 @@
 export * from './addressFields';
 export * from './foldSearchText';
-export * from './noteExcerpt';
+export * from './infoTextExcerpt';
 export * from './searchEntries';
 export * from './searchLocations';

@@ -9,7 +9,7 @@ const NAME_WORD_RANK = 3;
 const CATEGORY_WORD_RANK = 4;
 const INSIDE_NAME_RANK = 5;
 const ADDRESS_WORD_RANK = 6;
-const NOTE_WORD_RANK = 7;
+const INFO_TEXT_WORD_RANK = 7;
 const ELSEWHERE_RANK = 8;
 const ABSENT_RANK = 9;
 
@@ -58,7 +58,7 @@ function rankText(entry: SearchEntry, term: SearchTerm, index: number): number {
   if (wordIndex === -1) {
     return ELSEWHERE_RANK;
   }
-  return wordIndex < entry.addressEnd ? ADDRESS_WORD_RANK : NOTE_WORD_RANK;
+  return wordIndex < entry.addressEnd ? ADDRESS_WORD_RANK : INFO_TEXT_WORD_RANK;
 }
 
 /** The sum of the ranks of `terms`, at least 1; null if `entry` lacks one of them. */

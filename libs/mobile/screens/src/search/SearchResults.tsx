@@ -1,4 +1,4 @@
-import { formatCount, getNoteExcerpt, type Location } from '@pinfold/domain';
+import { formatCount, getInfoTextExcerpt, type Location } from '@pinfold/domain';
 import { CardSegment, SectionHeader, spacing } from '@pinfold/ui';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
@@ -45,7 +45,7 @@ export const SearchResults = memo(function SearchResults({
   });
 
   function renderItem({ item, index }: ListRenderItemInfo<Location>): ReactElement {
-    const excerpt = getNoteExcerpt(item, query);
+    const excerpt = getInfoTextExcerpt(item, query);
     return (
       <CardSegment isFirst={index === 0} isLast={index === locations.length - 1}>
         <LocationRow

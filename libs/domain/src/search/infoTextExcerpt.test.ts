@@ -1,8 +1,8 @@
 import { buildLocation } from '@pinfold/test/builders';
-import { getNoteExcerpt } from './noteExcerpt';
+import { getInfoTextExcerpt } from './infoTextExcerpt';
 
 function getExcerpt(infoText, query) {
-  return getNoteExcerpt(buildLocation({ name: 'Grilled sardines', infoText }), query);
+  return getInfoTextExcerpt(buildLocation({ name: 'Grilled sardines', infoText }), query);
 }
 
 it('returns the whole text when the match is near its start', () => {

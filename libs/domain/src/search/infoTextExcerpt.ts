@@ -5,8 +5,8 @@ import { getSearchWords } from './searchWords';
 import { getSearchEntry } from './searchEntries';
 
 /** The characters before the match that leave room for it on a row's one line. */
-const MAX_LEAD_LENGTH = 24;
-const MAX_WIDE_LEAD_LENGTH = 8;
+const MAX_PREFIX_LENGTH = 24;
+const MAX_WIDE_PREFIX_LENGTH = 8;
 const WIDE_CHARACTER = /[\u2E80-\uFFFF]/;
 
 /** Converts an index in the folded form of `text`, whose length differs, to one in `text`. */
@@ -24,29 +24,29 @@ function findUnfoldedIndex(text: string, foldedIndex: number): number {
   return low;
 }
 
-function shortenLead(lead: string): string {
-  const isWide = WIDE_CHARACTER.test(lead.slice(-MAX_WIDE_LEAD_LENGTH));
-  const maxLength = isWide ? MAX_WIDE_LEAD_LENGTH : MAX_LEAD_LENGTH;
-  if (lead.length <= maxLength) {
-    return lead;
+function shortenPrefix(prefix: string): string {
+  const isWide = WIDE_CHARACTER.test(prefix.slice(-MAX_WIDE_PREFIX_LENGTH));
+  const maxLength = isWide ? MAX_WIDE_PREFIX_LENGTH : MAX_PREFIX_LENGTH;
+  if (prefix.length <= maxLength) {
+    return prefix;
   }
-  const shortenedLead = Array.from(lead)
+  const shortenedPrefix = Array.from(prefix)
     .slice(-Math.ceil((maxLength * 2) / 3))
     .join('');
-  return `…${shortenedLead.slice(shortenedLead.indexOf(' ') + 1)}`;
+  return `…${shortenedPrefix.slice(shortenedPrefix.indexOf(' ') + 1)}`;
 }
 
 /**
  * The info text from just before a word of `query` that the name and the address lack, on one line.
  * Null if those two explain the match.
  */
-export function getNoteExcerpt(location: Location, query: string): string | null {
+export function getInfoTextExcerpt(location: Location, query: string): string | null {
   const { text, addressEnd } = getSearchEntry(location);
-  const noteWord = getSearchWords(query).find((word) => text.indexOf(word) > addressEnd);
-  if (noteWord === undefined) {
+  const matchedWord = getSearchWords(query).find((word) => text.indexOf(word) > addressEnd);
+  if (matchedWord === undefined) {
     return null;
   }
-  const note = cleanSingleLineText(location.infoText ?? '');
-  const matchIndex = findUnfoldedIndex(note, foldSearchText(note).indexOf(noteWord));
-  return shortenLead(note.slice(0, matchIndex)) + note.slice(matchIndex);
+  const infoText = cleanSingleLineText(location.infoText ?? '');
+  const matchIndex = findUnfoldedIndex(infoText, foldSearchText(infoText).indexOf(matchedWord));
+  return shortenPrefix(infoText.slice(0, matchIndex)) + infoText.slice(matchIndex);
 }
