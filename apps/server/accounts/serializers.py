@@ -11,6 +11,11 @@ class NormalizedEmailField(serializers.EmailField):
         return super().to_internal_value(data).lower()
 
 
+class CodeField(TextField):
+    def to_internal_value(self, data: str) -> str:
+        return "".join(super().to_internal_value(data).split())
+
+
 class CodeRequestSerializer(Serializer):
     email = NormalizedEmailField(
         max_length=254, help_text="Case and surrounding whitespace are ignored."
@@ -18,7 +23,7 @@ class CodeRequestSerializer(Serializer):
 
 
 class VerifyRequestSerializer(CodeRequestSerializer):
-    code = TextField(
+    code = CodeField(
         validators=[RegexValidator(rf"^[0-9]{{{CODE_LENGTH}}}\Z", f"Must be {CODE_LENGTH} digits.")]
     )
 

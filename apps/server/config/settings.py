@@ -141,6 +141,7 @@ SPECTACULAR_SETTINGS = {
         "RecordType": "catalog.models.RECORD_TYPES",
         "ServiceStatus": "core.health.SERVICE_STATUSES",
     },
+    "PATH_CONVERTER_OVERRIDES": {"any_case_uuid": {"type": "string", "format": "uuid"}},
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "accounts.schema.add_socket_messages",

@@ -75,6 +75,12 @@ def test_valid_fields_return_unchanged_from_put_and_pull(device, collection, dat
     assert pull_page(device, record["revision"] - 1)[collection] == [record]
 
 
+def test_uppercase_id_names_the_same_record(device, collection):
+    record_id = generate_id()
+
+    assert create_record(device, collection, record_id.upper())["id"] == record_id
+
+
 def test_live_record_has_null_deleted_at(device, collection):
     assert create_record(device, collection)["deletedAt"] is None
 
