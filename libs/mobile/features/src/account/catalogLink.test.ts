@@ -1,5 +1,6 @@
 import { TEST_EMAIL } from '@pinfold/test/fake-api';
 import {
+  buildOtherCategoryWrite,
   holdResponses,
   openDevice,
   openSignedInDevice,
@@ -7,6 +8,7 @@ import {
   startSync,
   syncInOrder,
 } from '@pinfold/test/sync';
+import { updateCategories } from '../catalog';
 import { isLinkedToOtherAccount } from './catalogLink';
 
 const OTHER_EMAIL = 'other@example.com';
@@ -72,6 +74,19 @@ it('adds every kept record to a different account', async () => {
     categories: 1,
     photos: 1,
   });
+});
+
+it('keeps a category rename that is later than the version in a restored account', async () => {
+  const device = await openSignedInDevice();
+  const category = device.addCategory('Old');
+  device.server.getAccount(OTHER_EMAIL).putCategory(category.id, buildOtherCategoryWrite(category));
+  updateCategories(device.catalog, [category.id], { name: 'New' });
+  await syncInOrder(device);
+  device.account.signOut();
+
+  await device.signIn(OTHER_EMAIL, 'keep');
+
+  expect(device.getCategories()).toMatchObject([{ name: 'New', syncState: 'synced' }]);
 });
 
 it('removes records and files from the device on request', async () => {

@@ -1,4 +1,4 @@
-import type { SyncState } from '@pinfold/domain';
+import type { Category, SyncState } from '@pinfold/domain';
 import { endUndoOffer, selectCategories, selectLocations, type Catalog } from '../catalog';
 
 /** True if signing in to `accountId` would upload records that another account holds. */
@@ -7,6 +7,16 @@ export function isLinkedToOtherAccount(catalog: Catalog, accountId: string): boo
   const linkedAccountId = state.checkpoint.accountId;
   const hasRecords = selectLocations(state).length > 0 || selectCategories(state).length > 0;
   return hasRecords && linkedAccountId !== null && linkedAccountId !== accountId;
+}
+
+// No category has these values, so a merge sees them changed on both sides and keeps the later.
+const UNKNOWN_BASE_FIELDS = { name: '', iconKey: '', colorHex: '', sortOrder: -1 };
+
+/** A server restored from a backup can hold a version that is older than the last synced one. */
+function clearMergeBase(category: Category): Category {
+  return category.baseRevision === null
+    ? category
+    : { ...category, baseFields: { ...category.baseFields, ...UNKNOWN_BASE_FIELDS } };
 }
 
 /** Keeps every record, as one that `accountId` has never seen. With null, the catalog is local. */
@@ -20,7 +30,10 @@ export function relinkCatalog(catalog: Catalog, accountId: string | null): void 
 
   catalog.commit({
     locations: [...state.locations.values()].map((location) => ({ ...location, ...syncFields })),
-    categories: [...state.categories.values()].map((category) => ({ ...category, ...syncFields })),
+    categories: [...state.categories.values()].map((category) => ({
+      ...clearMergeBase(category),
+      ...syncFields,
+    })),
     photos: photos
       .filter(({ localUri }) => localUri !== null)
       .map((photo) => ({ ...photo, syncState, remoteRecordName: null })),

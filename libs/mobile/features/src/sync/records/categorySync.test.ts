@@ -40,6 +40,16 @@ it('moves defaultCategoryId from a dropped duplicate to the remaining category',
   expect(tablet.settings.store.getState().defaultCategoryId).toBe(id);
 });
 
+it('saves a draft that names a dropped duplicate in the remaining category', async () => {
+  const { phone, tablet } = await openTwoDevices();
+  const remaining = phone.addCategory('France');
+  const dropped = tablet.addCategory('france');
+
+  await syncInOrder(phone, tablet);
+
+  expect(tablet.addLocation({ categoryId: dropped.id }).categoryId).toBe(remaining.id);
+});
+
 it('keeps a category deleted, and its locations, when a device syncs weeks later', async () => {
   const { phone, tablet, id } = await shareCategory();
   deleteWithoutUndo(phone, id);

@@ -66,6 +66,7 @@ export function buildChange({
   categories,
   photos,
   checkpoint,
+  replacementCategoryIds,
 }: CatalogDraft): CatalogChange {
   return {
     locations: [...locations.changedRecords.values()],
@@ -75,5 +76,6 @@ export function buildChange({
     purgedCategoryIds: [...categories.purgedIds],
     purgedPhotoIds: [...photos.purgedIds],
     checkpoint,
+    replacementCategoryIds,
   };
 }
