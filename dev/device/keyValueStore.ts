@@ -1,7 +1,8 @@
 import { createMemoryKeyValueStore, type FakeServices } from '@pinfold/test/fakes';
 
 const SNAPSHOT_PATH = '/snapshot';
-const MAX_LOGGED_KEY_COUNT = 500;
+const SNAPSHOT_KEY_COUNT = 100;
+const MAX_LOGGED_KEY_COUNT = 1000;
 
 interface Snapshot {
   generation: number;
@@ -29,6 +30,8 @@ export async function openKeyValueStore(name: string): Promise<FakeServices['key
     const obsoleteLogKey = getLogKey();
     generation += 1;
     log.clear();
+    // A reload that interrupted an earlier snapshot may have left this log behind.
+    localStorage.removeItem(getLogKey());
     const response = Response.json({ generation, entries: [...store.values] } satisfies Snapshot);
     await navigator.locks.request(name, () => cache.put(SNAPSHOT_PATH, response));
     localStorage.removeItem(obsoleteLogKey);
@@ -36,10 +39,11 @@ export async function openKeyValueStore(name: string): Promise<FakeServices['key
 
   function flushLog(): void {
     isFlushQueued = false;
-    if (log.size > MAX_LOGGED_KEY_COUNT) {
-      void writeSnapshot();
-    } else {
+    if (log.size <= MAX_LOGGED_KEY_COUNT) {
       localStorage.setItem(getLogKey(), JSON.stringify([...log]));
+    }
+    if (log.size >= SNAPSHOT_KEY_COUNT) {
+      void writeSnapshot();
     }
   }
 
