@@ -44,6 +44,11 @@ export function buildLocation(overrides: Partial<Location> = {}): Location {
   };
 }
 
+/** `localTime` has no offset, so it is read in the time zone of the test run. */
+export function buildLocationCreatedAt(localTime: string): Location {
+  return buildLocation({ createdAt: new Date(localTime).toISOString() });
+}
+
 export function buildLocationInput(overrides: Partial<LocationInput> = {}): LocationInput {
   return { ...LOCATION_FIELDS, cover: null, ...overrides };
 }

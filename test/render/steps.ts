@@ -9,6 +9,14 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function selectOption(name: string | RegExp) {
+  await userEvent.press(screen.getByRole('radio', { name }));
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 export async function findSheet() {
   return within(await screen.findByTestId('modal'));
 }

@@ -1,9 +1,5 @@
-import { buildCategory, buildLocation } from '@pinfold/test/builders';
+import { buildCategory, buildLocation, buildLocationCreatedAt } from '@pinfold/test/builders';
 import { groupByCategory, groupByDay } from './groupLocations';
-
-function buildLocationAt(localTime) {
-  return buildLocation({ createdAt: new Date(localTime).toISOString() });
-}
 
 it('groups a location of an unknown category under null', () => {
   const location = buildLocation({ categoryId: 'deleted-category' });
@@ -12,9 +8,9 @@ it('groups a location of an unknown category under null', () => {
 });
 
 it('splits days at local midnight, newest first', () => {
-  const beforeMidnight = buildLocationAt('2027-01-07T23:59:59.999');
-  const atMidnight = buildLocationAt('2027-01-08T00:00');
-  const atNoon = buildLocationAt('2027-01-08T12:00');
+  const beforeMidnight = buildLocationCreatedAt('2027-01-07T23:59:59.999');
+  const atMidnight = buildLocationCreatedAt('2027-01-08T00:00');
+  const atNoon = buildLocationCreatedAt('2027-01-08T12:00');
 
   expect(groupByDay([atMidnight, beforeMidnight, atNoon])).toEqual([
     { day: new Date(2027, 0, 8), locations: [atNoon, atMidnight] },

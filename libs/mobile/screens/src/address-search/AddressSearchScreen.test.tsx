@@ -1,4 +1,4 @@
-import { pressButton, renderApp } from '@pinfold/test/render';
+import { advanceTime, pressButton, renderApp } from '@pinfold/test/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const MUSEUM = {
@@ -10,10 +10,6 @@ const MUSEUM = {
 
 function enterQuery(query) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function openAddressSearch(query = '') {

@@ -1,10 +1,11 @@
 import { deleteCategory, endUndoOffer, updateCategories } from '@pinfold/features/catalog';
 import { buildCategory } from '@pinfold/test/builders';
+import { fillField } from '@pinfold/test/editor';
 import { TEST_EMAIL } from '@pinfold/test/fake-api';
-import { openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
+import { openTab, pressButton, pressInSheet, renderApp, selectOption } from '@pinfold/test/render';
 import { openSignedInDevice } from '@pinfold/test/sync';
 import { CATEGORY_ICONS } from '@pinfold/ui';
-import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 async function openNewCategory(options = {}) {
   const app = await renderApp(options);
@@ -24,20 +25,12 @@ async function openStoredCategory(overrides = {}, options = {}) {
   return app;
 }
 
-async function enterText(label: string, text: string) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
-async function selectOption(label: string) {
-  await userEvent.press(screen.getByLabelText(label));
-}
-
 describe('a new category', () => {
   it('is stored with the selected icon and color', async () => {
     const { readStorage } = await openNewCategory();
-    await enterText('Name', ' High up ');
+    await fillField('Name', ' High up ');
     await selectOption('Green');
-    await enterText('Search icons', 'mountain');
+    await fillField('Search icons', 'mountain');
     await selectOption('Mountain');
 
     await pressButton('Save');
@@ -56,7 +49,7 @@ describe('a new category', () => {
   it('previews the icon that its name suggests', async () => {
     await openNewCategory();
 
-    await enterText('Name', 'Best pizza in town');
+    await fillField('Name', 'Best pizza in town');
 
     expect(screen.getByRole('img', { name: 'Pin preview: Pizza, Red' })).toBeOnTheScreen();
   });
@@ -65,7 +58,7 @@ describe('a new category', () => {
     await openNewCategory();
     await selectOption('Camping');
 
-    await enterText('Name', 'Pizza');
+    await fillField('Name', 'Pizza');
 
     expect(screen.getByRole('img', { name: /Camping/ })).toBeOnTheScreen();
   });
@@ -79,7 +72,7 @@ describe('a new category', () => {
     const { readStorage } = await openNewCategory({
       categories: [buildCategory({ name: 'Cafés' })],
     });
-    await enterText('Name', name);
+    await fillField('Name', name);
 
     await pressButton('Save');
 
@@ -89,7 +82,7 @@ describe('a new category', () => {
 
   it('reports a failed write and keeps the draft', async () => {
     const { services } = await openNewCategory();
-    await enterText('Name', 'Parks');
+    await fillField('Name', 'Parks');
     services.keyValueStore.failWritesAfter(0);
 
     await pressButton('Save');
@@ -100,7 +93,7 @@ describe('a new category', () => {
 
   it('asks before discarding a draft', async () => {
     await openNewCategory();
-    await enterText('Name', 'Parks');
+    await fillField('Name', 'Parks');
 
     await pressButton('Cancel');
 
@@ -126,7 +119,7 @@ describe('the icon grid', () => {
   it('lists a whole group when the search matches its title', async () => {
     await openNewCategory();
 
-    await enterText('Search icons', 'animals');
+    await fillField('Search icons', 'animals');
 
     expect(screen.getByLabelText('Turtle')).toBeOnTheScreen();
   });
@@ -134,7 +127,7 @@ describe('the icon grid', () => {
   it('explains a search without results', async () => {
     await openNewCategory();
 
-    await enterText('Search icons', 'qqq');
+    await fillField('Search icons', 'qqq');
 
     expect(screen.getByText(/No icon matches “qqq”/)).toBeOnTheScreen();
   });
@@ -143,7 +136,7 @@ describe('the icon grid', () => {
 describe('a stored category', () => {
   it('accepts its own name in another case', async () => {
     const { readStorage } = await openStoredCategory();
-    await enterText('Name', 'CAFÉS');
+    await fillField('Name', 'CAFÉS');
 
     await pressButton('Save');
 
@@ -153,7 +146,7 @@ describe('a stored category', () => {
   it('keeps an unknown iconKey and colorHex when it is renamed', async () => {
     const style = { iconKey: 'from-a-later-release', colorHex: '#123456' };
     const { readStorage } = await openStoredCategory(style);
-    await enterText('Name', 'Pizza');
+    await fillField('Name', 'Pizza');
 
     await pressButton('Save');
 

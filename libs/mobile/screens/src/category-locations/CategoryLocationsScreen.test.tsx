@@ -1,7 +1,7 @@
 import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import { FAKE_POSITION } from '@pinfold/test/fakes';
-import { openTab, pressButton, renderApp } from '@pinfold/test/render';
-import { screen, userEvent } from '@testing-library/react-native';
+import { openTab, pressButton, renderApp, selectOption } from '@pinfold/test/render';
+import { screen } from '@testing-library/react-native';
 
 async function openCategory(options = {}) {
   const category = buildCategory({ name: 'Cafés' });
@@ -23,10 +23,6 @@ async function openCategory(options = {}) {
   return app;
 }
 
-async function selectSortOrder(name: string) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-}
-
 function getListedNames() {
   return screen.getAllByText(/^Café [A-D]$/).map(({ props }) => props.children);
 }
@@ -43,7 +39,7 @@ it.each([
 it('stores the selected sort order', async () => {
   const { readStorage } = await openCategory();
 
-  await selectSortOrder('Date');
+  await selectOption('Date');
 
   expect(readStorage().settings.locationSortOrder).toBe('date');
 });
@@ -51,7 +47,7 @@ it('stores the selected sort order', async () => {
 it('shows each distance when sorted by distance', async () => {
   await openCategory();
 
-  await selectSortOrder('Distance');
+  await selectOption('Distance');
 
   expect(screen.getByRole('button', { name: /Café C/ })).toHaveTextContent(/111 m · State Street/);
 });
@@ -60,7 +56,7 @@ it('shows progress until the position arrives', async () => {
   const { services } = await openCategory();
   services.positionProvider.result = new Promise(() => {});
 
-  await selectSortOrder('Distance');
+  await selectOption('Distance');
 
   expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
 });
@@ -69,7 +65,7 @@ it('returns to name order when the location permission is denied', async () => {
   const { services, readStorage } = await openCategory({ settings: { locationSortOrder: 'date' } });
   services.permissions.promptAnswers.location = 'denied';
 
-  await selectSortOrder('Distance');
+  await selectOption('Distance');
 
   expect(readStorage().settings.locationSortOrder).toBe('name');
 });

@@ -1,6 +1,6 @@
 import { buildCategory, encodeTestPayload } from '@pinfold/test/builders';
-import { pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressInSheet, renderApp, selectOption } from '@pinfold/test/render';
+import { act, screen } from '@testing-library/react-native';
 
 const categories = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((name, sortOrder) =>
   buildCategory({ name, sortOrder }),
@@ -19,10 +19,6 @@ function getChipNames(options = {}) {
   return screen.queryAllByRole('radio', options).map(({ props }) => props.accessibilityLabel);
 }
 
-async function selectChip(name: string) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-}
-
 it('shows five chips, the recent categories first', async () => {
   await openField({ recentCategoryIds: [categories[6].id, categories[1].id] });
 
@@ -32,7 +28,7 @@ it('shows five chips, the recent categories first', async () => {
 it('moves no chip when one is pressed', async () => {
   await openField({ categoryName: 'G' });
 
-  await selectChip('C');
+  await selectOption('C');
 
   expect(getChipNames()).toEqual(['G', 'A', 'B', 'C', 'D']);
 });
@@ -67,9 +63,9 @@ it('checks a category created with New', async () => {
 
 it('checks only the proposal when it is pressed', async () => {
   await openField({ categoryName: 'Saunas' });
-  await selectChip('A');
+  await selectOption('A');
 
-  await selectChip('Saunas');
+  await selectOption('Saunas');
 
   expect(getChipNames({ checked: true })).toEqual(['Saunas']);
 });

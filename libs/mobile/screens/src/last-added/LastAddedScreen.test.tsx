@@ -1,14 +1,10 @@
-import { buildCategory, buildLocation } from '@pinfold/test/builders';
-import { openTab, renderApp } from '@pinfold/test/render';
-import { act, screen } from '@testing-library/react-native';
+import { buildCategory, buildLocation, buildLocationCreatedAt } from '@pinfold/test/builders';
+import { advanceTime, openTab, renderApp } from '@pinfold/test/render';
+import { screen } from '@testing-library/react-native';
 
 async function openLastAdded(records = {}) {
   await renderApp(records);
   await openTab('Last Added');
-}
-
-function buildLocationAt(localTime) {
-  return buildLocation({ createdAt: new Date(localTime).toISOString() });
 }
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-08T23:50')));
@@ -21,7 +17,9 @@ it('explains an empty list', async () => {
 
 it('has a heading for each day, newest first', async () => {
   await openLastAdded({
-    locations: ['2027-01-02T10:00', '2027-01-08T10:00', '2027-01-07T10:00'].map(buildLocationAt),
+    locations: ['2027-01-02T10:00', '2027-01-08T10:00', '2027-01-07T10:00'].map(
+      buildLocationCreatedAt,
+    ),
   });
 
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
@@ -33,9 +31,9 @@ it('has a heading for each day, newest first', async () => {
 });
 
 it('renames Today to Yesterday at midnight', async () => {
-  await openLastAdded({ locations: [buildLocationAt('2027-01-08T10:00')] });
+  await openLastAdded({ locations: [buildLocationCreatedAt('2027-01-08T10:00')] });
 
-  await act(() => jest.advanceTimersByTimeAsync(11 * 60_000));
+  await advanceTime(11 * 60_000);
 
   expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });

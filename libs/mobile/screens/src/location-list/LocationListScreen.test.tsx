@@ -1,12 +1,13 @@
 import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import {
+  advanceTime,
   openTab,
   pressAndroidBackButton,
   pressButton,
   pressInSheet,
   renderApp,
 } from '@pinfold/test/render';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const CATEGORY = buildCategory({ name: 'Viewpoints' });
 
@@ -115,7 +116,7 @@ it('withdraws Undo after five seconds', async () => {
   await selectAll();
   await pressButton('Favourite');
 
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
-import { act, screen } from '@testing-library/react-native';
+import { advanceTime, openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
+import { screen } from '@testing-library/react-native';
 
 it('requests no permission at start-up', async () => {
   const { services } = await renderApp();
@@ -38,7 +38,7 @@ it('opens no sheet for a timeout that arrives on another screen', async () => {
   await pressButton('Show my position');
   await openTab('Favourites');
 
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await advanceTime(15_000);
 
   expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,8 +1,15 @@
 import { buildLocation } from '@pinfold/test/builders';
 import { fillField } from '@pinfold/test/editor';
 import { TEST_EMAIL } from '@pinfold/test/fake-api';
-import { findSheet, openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
-import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  findSheet,
+  openTab,
+  pressButton,
+  pressInSheet,
+  renderApp,
+} from '@pinfold/test/render';
+import { screen } from '@testing-library/react-native';
 
 async function openCodeEntry(options?) {
   const app = await renderApp(options);
@@ -19,7 +26,7 @@ const enterCode = (text) => fillField('Six-digit code', text);
 /** Advances the clock as a suspension does, with one timer tick on return. */
 async function suspendFor(seconds) {
   jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 }
 
 async function lockAddress() {

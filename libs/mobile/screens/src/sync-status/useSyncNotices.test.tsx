@@ -1,6 +1,6 @@
 import { buildLocation } from '@pinfold/test/builders';
 import { TEST_EMAIL } from '@pinfold/test/fake-api';
-import { openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
+import { advanceTime, openTab, pressButton, pressInSheet, renderApp } from '@pinfold/test/render';
 import { holdResponses } from '@pinfold/test/sync';
 import { act, screen } from '@testing-library/react-native';
 
@@ -13,7 +13,7 @@ async function startConflictingWrite() {
   await openTab('Last Added');
   await pressButton(/Harbour Café/);
   await user.press(screen.getByText('Favourite'));
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
   api.hasConcurrentWriter = false;
   return releaseResponses;
 }
@@ -35,7 +35,7 @@ it('waits until Undo is no longer offered', async () => {
 
   await act(deliverConflict);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Harbour Café \(conflict copy\)/);
 });

@@ -1,6 +1,6 @@
 import { DRAFT_POSITION, fillField, openDraftEditor, saveLocation } from '@pinfold/test/editor';
-import { pressButton } from '@pinfold/test/render';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton } from '@pinfold/test/render';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 const FOUND_ADDRESS = 'Rua do Cais 14, Lisbon';
 const RESPONSE_DELAY_MS = 5000;
@@ -14,7 +14,7 @@ async function startLookup(apiOverrides = {}) {
 }
 
 function waitForResponse() {
-  return act(() => jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS));
+  return advanceTime(RESPONSE_DELAY_MS);
 }
 
 it('sends no request until Find address is pressed', async () => {
