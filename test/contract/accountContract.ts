@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { buildOtherLocationWrite } from '../sync/remoteRecords';
 import { createAccount, requestCode, type ContractTarget } from './contractTarget';
 
-function withWrongCode({ email, code }: { email: string; code: string }) {
+function buildIncorrectRequest({ email, code }: { email: string; code: string }) {
   return { email, code: code === '000000' ? '000001' : '000000' };
 }
 
@@ -30,7 +30,7 @@ export function defineAccountContract(target: ContractTarget) {
   });
 
   test('answers a wrong code with code_incorrect', async () => {
-    const verification = client.verifyCode(withWrongCode(await requestCode(target)));
+    const verification = client.verifyCode(buildIncorrectRequest(await requestCode(target)));
 
     await expect(verification).rejects.toMatchObject({ status: 400, code: 'code_incorrect' });
   });
@@ -46,7 +46,7 @@ export function defineAccountContract(target: ContractTarget) {
   test('refuses the right code after five wrong ones', async () => {
     const request = await requestCode(target);
 
-    await Promise.allSettled(Array(5).fill(withWrongCode(request)).map(client.verifyCode));
+    await Promise.allSettled(Array(5).fill(buildIncorrectRequest(request)).map(client.verifyCode));
 
     await expect(client.verifyCode(request)).rejects.toMatchObject({
       status: 429,

@@ -10,7 +10,7 @@ export function createFakeSocket(server: FakeServer, isReachable: () => boolean)
     onopen: null as (() => void) | null,
     onmessage: null as ((event: { data: string }) => void) | null,
     onclose: null as ((event: { code: number }) => void) | null,
-    send: authenticate,
+    send: authenticateMessage,
     close: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),
   };
 
@@ -25,7 +25,7 @@ export function createFakeSocket(server: FakeServer, isReachable: () => boolean)
     );
   }
 
-  function authenticate(message: string) {
+  function authenticateMessage(message: string) {
     const rejectToken = () => deliverEvent(() => closeWithCode(UNAUTHORIZED_CLOSE_CODE));
     const sendCursor = (cursor: number) =>
       deliverEvent(() => socket.onmessage?.({ data: JSON.stringify({ cursor }) }));

@@ -1,6 +1,7 @@
 import type { LocationWrite } from '@pinfold/api-client';
 import { latitudeSchema, locationNameSchema, longitudeSchema } from '@pinfold/domain';
 import { z } from 'zod';
+import { hasJpegStartMarker } from '../images';
 import { buildErrorResponse } from './messages';
 
 const locationSchema = z.object({
@@ -18,6 +19,5 @@ export function validateLocation(write: LocationWrite) {
 }
 
 export function validateJpeg(bytes: Uint8Array) {
-  const hasStartMarker = bytes[0] === 0xff && bytes[1] === 0xd8;
-  return hasStartMarker ? undefined : buildErrorResponse(400, 'invalid_photo');
+  return hasJpegStartMarker(bytes) ? undefined : buildErrorResponse(400, 'invalid_photo');
 }

@@ -1,4 +1,3 @@
 export * from './fakeApi';
 export * from './fakeServer';
 export type { FakeRequest, FakeResponse } from './messages';
-export { buildErrorResponse } from './messages';

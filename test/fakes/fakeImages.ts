@@ -1,4 +1,5 @@
 import type { ResizeOptions, TemporaryImage } from '@pinfold/services';
+import { hasJpegStartMarker } from '../images';
 import type { MemoryPhotoFiles } from './memoryPhotoFiles';
 
 /** Each pick or capture takes the first of `queuedImages`; with none, the user cancels. */
@@ -18,7 +19,7 @@ export function createFakeImageResizer(photoFiles: MemoryPhotoFiles) {
   return {
     resizeImage: async (uri: string, { maxEdgePixels }: ResizeOptions) => {
       const bytes = await photoFiles.readBytes(uri);
-      if (bytes[0] !== 0xff || bytes[1] !== 0xd8) {
+      if (!hasJpegStartMarker(bytes)) {
         throw new Error(`cannot decode the image at uri "${uri}"`);
       }
       const image = photoFiles.createTemporaryImage(bytes);

@@ -1,3 +1,5 @@
+import { EMPTY_JPEG } from '../images';
+
 const DIRECTORY_URI = 'memory://photos/';
 
 export type MemoryPhotoFiles = ReturnType<typeof createMemoryPhotoFiles>;
@@ -36,7 +38,7 @@ export function createMemoryPhotoFiles() {
     },
     deleteFile: async (fileName: string) => void bytesByUri.delete(getUri(fileName)),
     deleteTemporaryFile: async (temporaryUri: string) => void bytesByUri.delete(temporaryUri),
-    createTemporaryImage: (bytes: Uint8Array = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)) => {
+    createTemporaryImage: (bytes = EMPTY_JPEG) => {
       temporaryFileCount += 1;
       const uri = `memory://cache/${temporaryFileCount}`;
       bytesByUri.set(uri, bytes);

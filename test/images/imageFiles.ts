@@ -2,7 +2,11 @@ import { concatBytes, encodeUint } from './bytes';
 
 // These containers hold metadata only: no pixels, and no valid checksums.
 
-const EMPTY_JPEG: Uint8Array = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+export const EMPTY_JPEG: Uint8Array = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+
+export function hasJpegStartMarker(bytes: Uint8Array) {
+  return bytes[0] === 0xff && bytes[1] === 0xd8;
+}
 
 /** Inserts `exif` after the start marker of `jpeg`, which may be a real picture. */
 export function buildJpeg(exif: Uint8Array, jpeg = EMPTY_JPEG) {

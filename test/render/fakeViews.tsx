@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 // `fireEvent(element, 'longPress', coordinates)` reaches the handlers in these components' props.
 
-/** Exposes its current camera as the `camera` prop of the labelled element. */
+/** Exposes its current camera as the `camera` prop of the labeled element. */
 export function FakeMapView({
   ref,
   accessibilityLabel,

@@ -2,7 +2,7 @@ import type { RemoteCategory, RemoteLocation, Tombstone } from '@pinfold/api-cli
 import { CATEGORY_FIELD_NAMES, LOCATION_FIELD_NAMES, pickFields } from '@pinfold/domain';
 import { buildCategory, buildLocation } from '../builders/records';
 
-export const OTHER_DEVICE_ID = '5f0c6f0e-58a4-4c0b-9a53-3d1f6f1f7b02';
+const OTHER_DEVICE_ID = '5f0c6f0e-58a4-4c0b-9a53-3d1f6f1f7b02';
 
 const WRITE_FIELD_NAMES = ['createdAt', 'updatedAt', 'baseRevision'] as const;
 

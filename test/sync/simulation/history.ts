@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const HOUR_MS = 3_600_000;
 // Small ranges make the devices pick the same records and names.

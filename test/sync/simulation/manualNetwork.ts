@@ -30,7 +30,7 @@ export function createManualNetwork(api: FakeApi) {
     await flushPromises();
   }
 
-  async function deliverAll({ isLosingWriteResponses = false } = {}) {
+  async function completeExchanges({ isLosingWriteResponses = false } = {}) {
     for (let hopCount = 0; exchanges.length > 0; hopCount += 1) {
       if (hopCount === MAX_HOP_COUNT) {
         throw new Error(`sync still sends requests after ${MAX_HOP_COUNT} hops`);
@@ -46,5 +46,5 @@ export function createManualNetwork(api: FakeApi) {
     }
   }
 
-  return { advanceExchange, deliverAll, timeOutRequests };
+  return { advanceExchange, completeExchanges, timeOutRequests };
 }

@@ -22,10 +22,10 @@ interface Replica {
 
 async function syncFully({ device, network }: Replica) {
   await startSync(device);
-  await network.deliverAll();
+  await network.completeExchanges();
 }
 
-async function syncAll(replicas: Replica[]) {
+async function syncReplicas(replicas: Replica[]) {
   for (const replica of replicas) {
     await syncFully(replica);
   }
@@ -40,7 +40,7 @@ async function runStep(replica: Replica, editLog: EditLog, step: Step) {
       return syncFully(replica);
     case 'syncLosingWriteResponses':
       await startSync(device);
-      return network.deliverAll({ isLosingWriteResponses: true });
+      return network.completeExchanges({ isLosingWriteResponses: true });
     case 'syncPartly':
       await startSync(device);
       for (let hopIndex = 0; hopIndex < step.hopCount; hopIndex += 1) {
@@ -83,7 +83,7 @@ export async function runHistory({ devices, steps }: History) {
   }
   replicas[0]!.device.addCategory('Cafés');
   replicas[0]!.device.addLocation({ infoText: editLog.appendEditId(null) });
-  await syncAll(replicas);
+  await syncReplicas(replicas);
 
   for (const step of steps) {
     await runStep(replicas[step.deviceIndex]!, editLog, step);
@@ -93,7 +93,7 @@ export async function runHistory({ devices, steps }: History) {
   // Ends every offer of Undo.
   jest.runOnlyPendingTimers();
   for (let roundIndex = 0; roundIndex < FINAL_ROUND_COUNT; roundIndex += 1) {
-    await syncAll(replicas);
+    await syncReplicas(replicas);
   }
   replicas.forEach(({ device }) => device.close());
   return { devices: replicas.map(({ device }) => device), account: server.getAccount(), editLog };
