@@ -8,4 +8,4 @@ checkAutolinking();
 checkCodegen();
 checkXcodeProject();
 checkAndroidProject();
-console.log('Codegen accepts the spec, and every native library, source and font is registered.');
+console.log('Codegen succeeds, and every native library, source and font is registered.');
