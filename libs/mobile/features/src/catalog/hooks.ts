@@ -53,6 +53,11 @@ export function useDisplayCategory(categoryId: string | null): DisplayCategory {
   return category ?? uncategorized;
 }
 
+/** The category that a new location starts in. */
+export function useDefaultCategory(): DisplayCategory {
+  return useDisplayCategory(useSetting('defaultCategoryId'));
+}
+
 export function useLocationsByCategory(): LocationsByCategory {
   const locations = useLocations();
   const categories = useCategories();

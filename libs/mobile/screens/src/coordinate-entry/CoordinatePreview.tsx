@@ -1,5 +1,5 @@
 import { WORLD_CAMERA, type Coordinates } from '@pinfold/domain';
-import { useDisplayCategory } from '@pinfold/features/catalog';
+import { useDefaultCategory } from '@pinfold/features/catalog';
 import { useSetting } from '@pinfold/features/settings';
 import { createThemedStyles, radii, shadows, spacing, Text } from '@pinfold/ui';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +13,7 @@ interface CoordinatePreviewProps {
 /** The live pin. While `coordinates` is null the map stays where it was. */
 export function CoordinatePreview({ coordinates }: CoordinatePreviewProps): ReactElement {
   const styles = useStyles();
-  const category = useDisplayCategory(useSetting('defaultCategoryId'));
+  const category = useDefaultCategory();
   const homeCamera = useSetting('mapCamera') ?? WORLD_CAMERA;
   const [lastCoordinates, setLastCoordinates] = useState(coordinates);
 

@@ -1,7 +1,6 @@
 import { useFeatures } from '@pinfold/features/app';
 import { buildFormValues } from '@pinfold/features/capture';
-import { useDisplayCategory } from '@pinfold/features/catalog';
-import { useSetting } from '@pinfold/features/settings';
+import { useDefaultCategory } from '@pinfold/features/catalog';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAppNavigation, type LocationDraft, type StackScreenProps } from '../navigation/routes';
 import { LocationEditor } from './LocationEditor';
@@ -17,7 +16,7 @@ export function LocationEditorScreen({
 }
 
 function NewLocationEditor({ draft }: { draft: LocationDraft }): ReactElement {
-  const defaultCategory = useDisplayCategory(useSetting('defaultCategoryId'));
+  const defaultCategory = useDefaultCategory();
 
   return (
     <LocationEditor

@@ -5,8 +5,7 @@ import {
   type Location,
   type RingSegment,
 } from '@pinfold/domain';
-import { useDisplayCategory } from '@pinfold/features/catalog';
-import { useSetting } from '@pinfold/features/settings';
+import { useDefaultCategory } from '@pinfold/features/catalog';
 import { useServices } from '@pinfold/services';
 import {
   CLUSTER_RING_SIZE,
@@ -83,7 +82,7 @@ export const ClusterMarker = memo(function ClusterMarker({
 
 /** A position that is not saved yet, in the style of the category that the editor starts with. */
 export function DraftMarker({ coordinates }: { coordinates: Coordinates }): ReactElement {
-  const category = useDisplayCategory(useSetting('defaultCategoryId'));
+  const category = useDefaultCategory();
 
   return (
     <PinMarker

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@pinfold/domain';
-import { useDisplayCategory } from '@pinfold/features/catalog';
-import { useSetting } from '@pinfold/features/settings';
+import { useDefaultCategory } from '@pinfold/features/catalog';
 import { getPinHeight, IconButton, Pin, PIN_WIDTHS, spacing } from '@pinfold/ui';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
@@ -17,7 +16,7 @@ interface PlacementOverlayProps {
 
 /** The pin at the map's center, and the ways to move it without a gesture. */
 export function PlacementOverlay({ coordinates, onChange }: PlacementOverlayProps): ReactElement {
-  const category = useDisplayCategory(useSetting('defaultCategoryId'));
+  const category = useDefaultCategory();
   const { requestPosition, isLocating, positionSheet } = usePositionRequest();
 
   async function moveToDevicePosition(): Promise<void> {

@@ -1,6 +1,5 @@
 import { useFeatures } from '@pinfold/features/app';
-import { useDisplayCategory } from '@pinfold/features/catalog';
-import { useSetting } from '@pinfold/features/settings';
+import { useDefaultCategory } from '@pinfold/features/catalog';
 import { IconTile, ListRow, useSheetState } from '@pinfold/ui';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
@@ -10,7 +9,7 @@ import { useWrite } from '../hooks/useWrite';
 export function DefaultCategoryRow(): ReactElement {
   const { settings } = useFeatures();
   const runWrite = useWrite();
-  const category = useDisplayCategory(useSetting('defaultCategoryId'));
+  const category = useDefaultCategory();
   const sheet = useSheetState();
 
   return (
