@@ -43,7 +43,9 @@ function buildBox(type: string, ...parts: Parameters<typeof concatBytes>) {
 }
 
 function buildHeicHeader(itemOffset: number, itemLength: number) {
-  const [itemCount, itemId, extentCount] = [1, 1, 1].map((value) => encodeUint(value, 2));
+  const itemCount = encodeUint(1, 2);
+  const itemId = encodeUint(1, 2);
+  const extentCount = encodeUint(1, 2);
   const encodeVersion = (version: number) => [version, 0, 0, 0];
   const itemInfo = buildBox('infe', encodeVersion(2), itemId, [0, 0], 'Exif\0');
   const extent = concatBytes(encodeUint(itemOffset, 4), encodeUint(itemLength, 4));
