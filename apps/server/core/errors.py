@@ -4,9 +4,9 @@ import logging
 from enum import StrEnum
 from typing import Any
 
+from celery.exceptions import OperationalError as BrokerUnavailableError
 from django.db import OperationalError as DatabaseUnavailableError
 from django.http import Http404
-from kombu.exceptions import OperationalError as BrokerUnavailableError
 from redis import RedisError
 from rest_framework import exceptions
 from rest_framework.response import Response
