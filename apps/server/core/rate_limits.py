@@ -17,7 +17,7 @@ def enforce_rate_limit(scope: str, identity: str) -> None:
     """Count a request of `identity`, and raise Throttled above settings.RATE_LIMITS[scope]."""
     max_count, period_seconds = settings.RATE_LIMITS[scope]
     window_index, elapsed_seconds = divmod(int(timezone.now().timestamp()), period_seconds)
-    # Redis holds no e-mail or IP address.
+    # Hashed, so that the key reveals no e-mail or IP address.
     digest = salted_hmac(scope, identity, algorithm="sha256").hexdigest()
     key = f"{settings.REDIS_KEY_PREFIX}:rate:{scope}:{window_index}:{digest}"
 

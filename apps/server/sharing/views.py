@@ -26,7 +26,7 @@ CONTENT_SECURITY_POLICY = "; ".join(
     ]
 )
 
-# The page's script checks the payload against these; the payload never reaches the server.
+# The page's script checks the payload against these, because a browser sends no fragment.
 PAYLOAD_LIMITS = {
     "maxLinkLength": MAX_LINK_LENGTH,
     "maxLengthByField": {

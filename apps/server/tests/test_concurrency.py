@@ -20,11 +20,9 @@ from tests.support.api import (
     update_record,
     verify_code,
 )
-from tests.support.builders import build_image, build_location, generate_id
+from tests.support.builders import EMAIL, build_image, build_location, generate_id
 from tests.support.codes import get_incorrect_code
 from tests.support.processes import wait_until
-
-EMAIL = "owner@example.com"
 
 
 def count_parallel_statuses(send_request, request_count):

@@ -1,6 +1,5 @@
 from tests.support.api import get_error, request_code
-
-EMAIL = "owner@example.com"
+from tests.support.builders import EMAIL
 
 
 def test_address_is_limited_across_clients(create_device, set_rate_limit):

@@ -5,9 +5,9 @@ import pytest
 from accounts.models import SignInChallenge
 from accounts.tasks import delete_expired_challenges
 from tests.support.api import get_error, request_code, verify_code
+from tests.support.builders import EMAIL
 from tests.support.codes import get_incorrect_code, receive_code
 
-EMAIL = "owner@example.com"
 LOCKED = (429, "address_locked")
 INCORRECT = (400, "code_incorrect")
 

@@ -4,9 +4,8 @@ import pytest
 
 from accounts.models import Account, SignInChallenge
 from tests.support.api import get_error, request_code, verify_code
+from tests.support.builders import EMAIL
 from tests.support.codes import get_incorrect_code, receive_code
-
-EMAIL = "owner@example.com"
 
 
 def sign_in(device, email=EMAIL):

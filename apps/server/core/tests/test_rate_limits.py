@@ -8,8 +8,7 @@ from config.rates import parse_rate
 from core.rate_limits import enforce_rate_limit, get_client_identity
 from core.redis import get_redis_client
 from tests.support.api import request_code
-
-EMAIL = "owner@example.com"
+from tests.support.builders import EMAIL
 
 
 def test_limit_holds_under_parallel_requests(set_rate_limit):

@@ -42,7 +42,7 @@ def test_county_replaces_a_missing_city():
     assert get_labels(name="Half Dome", county="Mariposa") == ("Half Dome", "Mariposa")
 
 
-def test_first_of_equally_labelled_features_is_kept():
+def test_first_of_equally_labeled_features_is_kept():
     features = [build_feature(latitude=latitude, name="State Street") for latitude in (41.1, 41.2)]
 
     assert [result.latitude for result in convert_features(features)] == [41.1]

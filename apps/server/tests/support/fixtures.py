@@ -37,7 +37,7 @@ def isolate_settings(settings, tmp_path):
 
 @pytest.fixture
 def create_device(db):
-    def create(account=None, client_address="127.0.0.1"):
+    def create_client(account=None, client_address="127.0.0.1"):
         transport = InProcessTransport(WSGIHandler(), remote_addr=client_address)
         return httpx.Client(
             transport=transport, base_url="http://testserver", headers=build_auth_headers(account)
@@ -46,7 +46,7 @@ def create_device(db):
     # As Django's test client does: a closed connection would end the transaction of the test.
     request_started.disconnect(close_old_connections)
     request_finished.disconnect(close_old_connections)
-    yield create
+    yield create_client
     request_started.connect(close_old_connections)
     request_finished.connect(close_old_connections)
 
@@ -87,11 +87,11 @@ def advance_clock(monkeypatch):
     now = timezone.now()
     monkeypatch.setattr(timezone, "now", lambda: now)
 
-    def advance(duration):
+    def advance_time(duration):
         nonlocal now
         now += duration
 
-    return advance
+    return advance_time
 
 
 @pytest.fixture(scope="session")
