@@ -26,8 +26,8 @@ async function copyDocument({ uri, size }: DocumentPickerResponse): Promise<Temp
     throw new Error(`keepLocalCopy failed with copyError "${copy.copyError}"`);
   }
   // A document provider need not know the size.
-  const copyStatus = await stat(convertUriToPath(copy.localUri));
-  return { uri: copy.localUri, byteSize: copyStatus.size };
+  const copyMetadata = await stat(convertUriToPath(copy.localUri));
+  return { uri: copy.localUri, byteSize: copyMetadata.size };
 }
 
 export async function pickImageDocument(): Promise<TemporaryImage | null> {

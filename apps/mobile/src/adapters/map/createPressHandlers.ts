@@ -7,7 +7,7 @@ export function createPressHandlers({
   onLongPress,
   onPointOfInterestPress,
 }: MapViewProps): NativeMapViewProps {
-  function handlePoiClick({ nativeEvent }: PoiClickEvent): void {
+  function handlePointOfInterestPress({ nativeEvent }: PoiClickEvent): void {
     const coordinates = normalizeCoordinates(nativeEvent.coordinate);
     if (onPointOfInterestPress) {
       // Android passes the name with the line breaks of its label.
@@ -21,6 +21,6 @@ export function createPressHandlers({
   return {
     onPress: ({ nativeEvent }) => onPress?.(normalizeCoordinates(nativeEvent.coordinate)),
     onLongPress: ({ nativeEvent }) => onLongPress?.(normalizeCoordinates(nativeEvent.coordinate)),
-    onPoiClick: handlePoiClick,
+    onPoiClick: handlePointOfInterestPress,
   };
 }
