@@ -139,3 +139,12 @@ it.each(['google.com/maps/@37.7749,-12…', 'See https://maps.apple.com/?ll=37.7
   'rejects the truncated link in %j',
   (text) => expectError(text, 'truncatedLink'),
 );
+
+it.each(['https://maps.apple.com/?ll=37.7749,-122.4\n194&z=14', 'geo:37.7749,-122\r\n.4194'])(
+  'rejects the link in %j, which is wrapped inside a number',
+  (text) => expectError(text, 'truncatedLink'),
+);
+
+it('accepts a link above a line that starts with a house number', () => {
+  expectPosition('geo:38.5,-9.25\n14 Rua do Cais');
+});
