@@ -1,7 +1,6 @@
 import type { MapMarkerProps } from '@pinfold/services';
 import { Marker } from 'maplibre-gl';
-import { useContext, useLayoutEffect, useMemo, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
+import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { toCoordinates } from './conversions';
 import { MapContext } from './MapContext';
 
@@ -17,31 +16,30 @@ export function MapMarker({
   children,
 }: MapMarkerProps): ReactElement {
   const map = useContext(MapContext);
-  const marker = useMemo(
-    () => new Marker({ element: document.createElement('div'), anchor }),
-    [anchor],
-  );
+  const element = useRef<HTMLDivElement>(null);
+  const marker = useRef<Marker>(null);
 
   useLayoutEffect(() => {
-    marker.setLngLat([longitude, latitude]);
-    marker.getElement().style.zIndex = String(zIndex);
-  }, [marker, latitude, longitude, zIndex]);
+    marker.current ??= new Marker({ element: element.current as HTMLElement, anchor });
+    marker.current.setLngLat([longitude, latitude]);
+  }, [anchor, latitude, longitude]);
 
   useLayoutEffect(() => {
     if (map) {
-      marker.addTo(map);
-      // MapLibre labels its wrapper, but the content carries the role and the label.
-      marker.getElement().removeAttribute('role');
-      marker.getElement().removeAttribute('aria-label');
+      marker.current?.addTo(map);
+      // MapLibre labels its element, but the content carries the role and the label.
+      element.current?.removeAttribute('role');
+      element.current?.removeAttribute('aria-label');
     }
-    return () => void marker.remove();
-  }, [map, marker]);
+    return () => void marker.current?.remove();
+  }, [map]);
 
   useLayoutEffect(() => {
-    const reportDragEnd = (): void => onDragEnd?.(toCoordinates(marker.getLngLat()));
-    marker.setDraggable(onDragEnd !== undefined).on('dragend', reportDragEnd);
-    return () => void marker.off('dragend', reportDragEnd);
-  }, [marker, onDragEnd]);
+    const subscription = marker.current
+      ?.setDraggable(onDragEnd !== undefined)
+      .on('dragend', ({ target }) => onDragEnd?.(toCoordinates(target.getLngLat())));
+    return () => subscription?.unsubscribe();
+  }, [onDragEnd]);
 
   const contentProps = {
     'aria-label': accessibilityLabel,
@@ -50,12 +48,17 @@ export function MapMarker({
     children,
   };
 
-  return createPortal(
-    onPress ? (
-      <button {...contentProps} onClick={() => onPress()} />
-    ) : (
-      <div {...contentProps} role="img" />
-    ),
-    marker.getElement(),
+  // MapLibre moves the inner element into the map, so React unmounts the outer one. A portal would
+  // attach all of React's event listeners to each marker.
+  return (
+    <div hidden>
+      <div ref={element} style={{ zIndex }}>
+        {onPress ? (
+          <button {...contentProps} onClick={() => onPress()} />
+        ) : (
+          <div {...contentProps} role="img" />
+        )}
+      </div>
+    </div>
   );
 }
