@@ -1,4 +1,5 @@
 import { buildLocation } from '@pinfold/test/builders';
+import fc from 'fast-check';
 import { canReuseIndexArea, clusterLocations, getIndexArea } from './clusters';
 import { panCamera } from './viewport';
 
@@ -51,5 +52,50 @@ describe('canReuseIndexArea', () => {
     ['the next integer zoom', { zoom: 11 }, false],
   ])('after %s', (_change, changes, canReuse) => {
     expect(canReuseIndexArea(getIndexArea(VIEWPORT), { ...VIEWPORT, ...changes })).toBe(canReuse);
+  });
+});
+
+describe('clusterLocations with the previous clusters of a dense area', () => {
+  const area = getIndexArea(VIEWPORT);
+  const locations = Array.from({ length: 800 }, (_, index) =>
+    buildLocation({ latitude: 0, longitude: index / 1000 }),
+  );
+  const previousClusters = clusterLocations(locations, area);
+
+  it('gives the result of a full run for an added location', () => {
+    const nextLocations = [...locations, buildLocation({ latitude: 0, longitude: 0.31 })];
+
+    expect(getSizes(clusterLocations(nextLocations, area, previousClusters))).toEqual(
+      getSizes(clusterLocations(nextLocations, area)),
+    );
+  });
+
+  it('leaves the other clusters unchanged when a location is removed', () => {
+    const clusters = clusterLocations(locations.slice(1), area, previousClusters);
+
+    expect(clusters.slice(1)).toEqual(previousClusters.slice(1));
+  });
+
+  it('regroups from the start once few locations remain', () => {
+    expect(
+      getSizes(clusterLocations([locations[0], locations[100]], area, previousClusters)),
+    ).toEqual([1, 1]);
+  });
+
+  it('holds each location exactly once after any series of changes', () => {
+    fc.assert(
+      fc.property(fc.array(fc.subarray(locations), { minLength: 1 }), (subsets) => {
+        const clusters = subsets.reduce(
+          (previous, subset) => clusterLocations(subset, area, previous),
+          previousClusters,
+        );
+
+        const members = clusters.flatMap((cluster) => cluster.locations);
+        expect(members.sort((first, second) => first.longitude - second.longitude)).toEqual(
+          subsets.at(-1),
+        );
+      }),
+      { seed: 1, numRuns: 20 },
+    );
   });
 });

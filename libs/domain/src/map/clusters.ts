@@ -6,6 +6,9 @@ import { filterByViewport, getScreenOffset, type Viewport } from './viewport';
 
 /** In screen points. At this spacing a phone's screen holds fewer than 100 markers. */
 export const CLUSTER_RADIUS = 52;
+/** A dense area gets fewer, larger clusters, which are easier to read and faster to draw. */
+const DENSE_CLUSTER_RADIUS = 88;
+const DENSE_LOCATION_COUNT = 300;
 const MAX_INDEX_ZOOM = 21;
 // A map that was moved to zoom 15 can report 14.9999.
 const ZOOM_TOLERANCE = 0.02;
@@ -13,6 +16,8 @@ const INDEX_AREA_SCALE = 5;
 
 /** One or more locations that share a marker. */
 export interface Cluster {
+  /** The location that started the cluster. It still identifies it after it has left. */
+  anchor: Location;
   coordinates: Coordinates;
   locations: readonly Location[];
 }
@@ -30,10 +35,15 @@ interface LocationFeature {
 }
 
 export const CLUSTER_OPTIONS = {
-  radius: CLUSTER_RADIUS,
+  radius: DENSE_CLUSTER_RADIUS,
   extent: getWorldSize(0),
-  reduce: (cluster: ClusterProperties, { location }: ClusterProperties): void => {
-    (cluster.members ??= [cluster.location]).push(location);
+  reduce: (cluster: ClusterProperties, { location, members }: ClusterProperties): void => {
+    cluster.members ??= [cluster.location];
+    if (members === null) {
+      cluster.members.push(location);
+    } else {
+      cluster.members = cluster.members.concat(members);
+    }
   },
 };
 
@@ -62,32 +72,65 @@ export function canReuseIndexArea(area: Viewport, viewport: Viewport): boolean {
 }
 
 /** Supercluster never joins points across ±180°, so longitudes count from `originLongitude`. */
-export function buildFeature(location: Location, originLongitude: number): LocationFeature {
+export function buildFeature(
+  location: Location,
+  originLongitude: number,
+  members: Location[] | null = null,
+): LocationFeature {
   const longitude = wrapLongitude(location.longitude - originLongitude);
   return {
     type: 'Feature',
-    properties: { location, members: null },
+    properties: { location, members },
     geometry: { type: 'Point', coordinates: [longitude, location.latitude] },
   };
 }
 
-/** Indexes one zoom level of one area, because a full index takes too long without a JIT. */
-export function clusterLocations(locations: readonly Location[], area: Viewport): Cluster[] {
-  const { center, zoom } = area;
-  const features = filterByViewport(locations, area).map((location) =>
-    buildFeature(location, center.longitude),
-  );
+function buildCluster({ location: anchor, members }: ClusterProperties): Cluster {
+  const locations = members ?? [anchor];
+  let latitudeSum = 0;
+  let longitudeOffsetSum = 0;
+  locations.forEach(({ latitude, longitude }) => {
+    latitudeSum += latitude;
+    longitudeOffsetSum += wrapLongitude(longitude - anchor.longitude);
+  });
+  const latitude = latitudeSum / locations.length;
+  const longitude = wrapLongitude(anchor.longitude + longitudeOffsetSum / locations.length);
+  return { anchor, coordinates: { latitude, longitude }, locations };
+}
 
-  const options = { ...CLUSTER_OPTIONS, minZoom: zoom, maxZoom: zoom };
+/** A point for each previous cluster with its remaining members, then one for each new location. */
+function buildFeatures(
+  locations: readonly Location[],
+  previousClusters: readonly Cluster[],
+  originLongitude: number,
+): LocationFeature[] {
+  const newLocations = new Set(locations);
+  const features = previousClusters.flatMap((cluster) => {
+    const members = cluster.locations.filter((location) => newLocations.delete(location));
+    return members.length > 0 ? [buildFeature(cluster.anchor, originLongitude, members)] : [];
+  });
+  newLocations.forEach((location) => features.push(buildFeature(location, originLongitude)));
+  return features;
+}
+
+/**
+ * Indexes one zoom level of one area, because a full index takes too long without a JIT. A dense
+ * area starts from its `previousClusters`, so that an edit or a toggle regroups no other marker.
+ */
+export function clusterLocations(
+  locations: readonly Location[],
+  area: Viewport,
+  previousClusters: readonly Cluster[] = [],
+): Cluster[] {
+  const { center, zoom } = area;
+  const areaLocations = filterByViewport(locations, area);
+  const isDense = areaLocations.length > DENSE_LOCATION_COUNT;
+  const features = buildFeatures(areaLocations, isDense ? previousClusters : [], center.longitude);
+  const radius = isDense ? DENSE_CLUSTER_RADIUS : CLUSTER_RADIUS;
+  const options = { ...CLUSTER_OPTIONS, radius, minZoom: zoom, maxZoom: zoom };
 
   return new Supercluster<ClusterProperties, ClusterProperties>(options)
     .load(features)
     .getClusters([-180, -90, 180, 90], zoom)
-    .map(({ geometry, properties }) => {
-      const [longitude = 0, latitude = 0] = geometry.coordinates;
-      return {
-        coordinates: { latitude, longitude: wrapLongitude(longitude + center.longitude) },
-        locations: properties.members ?? [properties.location],
-      };
-    });
+    .map(({ properties }) => buildCluster(properties));
 }

@@ -28,9 +28,11 @@ describe('selectMarkerClusters', () => {
 
   it('drops no cluster that is on screen', () => {
     const tabletViewport = { ...VIEWPORT, width: 1024, height: 1300 };
-    const mountedClusters = selectMarkerClusters(denseClusters, tabletViewport);
+    const mountedAnchors = selectMarkerClusters(denseClusters, tabletViewport).map(
+      ({ anchor }) => anchor,
+    );
 
-    const droppedClusters = denseClusters.filter((cluster) => !mountedClusters.includes(cluster));
+    const droppedClusters = denseClusters.filter(({ anchor }) => !mountedAnchors.includes(anchor));
 
     expect(
       droppedClusters.filter(

@@ -4,11 +4,13 @@ import { CLUSTER_RADIUS, type Cluster } from './clusters';
 import { getDistanceOutside, type Viewport } from './viewport';
 
 /** With fewer markers on screen, the nearest others are mounted too, ready for a pan. */
-const PRELOAD_MARKER_COUNT = 40;
+const PRELOAD_MARKER_COUNT = 24;
 const PRELOAD_DISTANCE = 120;
 
-/** A cluster to draw. Its first location identifies it, and is the only one of a pin. */
+/** A cluster to draw: a pin if it has one location, or else a ring. */
 export interface MarkerCluster extends Cluster {
+  /** A pin's is its location's id. */
+  markerId: string;
   locations: readonly [Location, ...Location[]];
 }
 
@@ -27,7 +29,16 @@ function separateLocation(clusters: readonly Cluster[], location: Location): Clu
       ? { ...cluster, locations: cluster.locations.filter((member) => member !== location) }
       : cluster,
   );
-  return [...otherClusters, { coordinates: location, locations: [location] }];
+  return [...otherClusters, { anchor: location, coordinates: location, locations: [location] }];
+}
+
+function hasLocations(cluster: Cluster): cluster is Omit<MarkerCluster, 'markerId'> {
+  return cluster.locations.length > 0;
+}
+
+function addMarkerId(cluster: Omit<MarkerCluster, 'markerId'>): MarkerCluster {
+  const { anchor, locations } = cluster;
+  return { ...cluster, markerId: locations.length === 1 ? locations[0].id : `${anchor.id}/ring` };
 }
 
 /**
@@ -41,6 +52,7 @@ export function selectMarkerClusters(
 ): MarkerCluster[] {
   const nearClusters = limitClusters(clusters, viewport);
   return (selectedLocation ? separateLocation(nearClusters, selectedLocation) : nearClusters)
-    .filter((cluster): cluster is MarkerCluster => cluster.locations.length > 0)
-    .sort((first, second) => compareStrings(first.locations[0].id, second.locations[0].id));
+    .filter(hasLocations)
+    .map(addMarkerId)
+    .sort((first, second) => compareStrings(first.markerId, second.markerId));
 }

@@ -36,5 +36,6 @@ export function searchLocations(
       (locationsByRank[isWholeName ? 0 : rank] ??= []).push(entry.location);
     }
   });
+  // `flat` copies one element at a time, which is several times slower.
   return new Array<Location>().concat(...Object.values(locationsByRank));
 }

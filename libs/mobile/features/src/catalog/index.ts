@@ -6,3 +6,4 @@ export * from './openCatalog';
 export * from './recordEdits';
 export * from './selectors';
 export { endUndoOffer, undoLastChange } from './undo';
+export * from './watchCreatedLocations';

@@ -37,7 +37,7 @@ const listCategories = memoizeByIdentity((categories: CatalogState['categories']
   ),
 );
 
-/** The live locations, in no particular order. The array is the same until one changes. */
+/** The live locations, in insertion order. The array is the same until one changes. */
 export function selectLocations(state: CatalogState): readonly Location[] {
   return listLocations(state.locations);
 }

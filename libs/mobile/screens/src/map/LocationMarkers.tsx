@@ -1,7 +1,4 @@
 import {
-  canReuseIndexArea,
-  clusterLocations,
-  getIndexArea,
   getRingSegments,
   memoizeByIdentity,
   selectMarkerClusters,
@@ -12,9 +9,10 @@ import {
   type MapSize,
   type MarkerCluster,
 } from '@pinfold/domain';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { ClusterMarker, LocationMarker } from './markers';
+import { useClusters } from './useClusters';
 
 interface LocationMarkersProps extends MapSize {
   catalog: MapCatalog;
@@ -40,16 +38,7 @@ const ClusteredMarkers = memo(function ClusteredMarkers({
   onClusterPress,
 }: LocationMarkersProps): ReactElement[] {
   const viewport = { ...camera, width, height };
-  const [lastArea, setLastArea] = useState(() => getIndexArea(viewport));
-  const area = canReuseIndexArea(lastArea, viewport) ? lastArea : getIndexArea(viewport);
-  if (area !== lastArea) {
-    setLastArea(area);
-  }
-
-  const clusters = useMemo(
-    () => clusterLocations(visibleLocations, area),
-    [visibleLocations, area],
-  );
+  const clusters = useClusters(visibleLocations, viewport);
   const getSegments = useMemo(
     () =>
       memoizeByIdentity((members: readonly Location[]) => getRingSegments(members, categoriesById)),
@@ -57,18 +46,18 @@ const ClusteredMarkers = memo(function ClusteredMarkers({
   );
   const markerClusters = selectMarkerClusters(clusters, viewport, selectedLocation);
 
-  const handlePress = useStableCallback((markerId: string) => {
-    const cluster = markerClusters.find(({ locations }) => locations[0].id === markerId);
+  const handlePress = useStableCallback((pressedId: string) => {
+    const cluster = markerClusters.find(({ markerId }) => markerId === pressedId);
     if (cluster) {
       onClusterPress(cluster);
     }
   });
 
-  return markerClusters.map(({ coordinates, locations }) => {
+  return markerClusters.map(({ markerId, coordinates, locations }) => {
     const [location] = locations;
     return locations.length === 1 ? (
       <LocationMarker
-        key={location.id}
+        key={markerId}
         location={location}
         category={categoriesById.get(location.categoryId) ?? UNCATEGORIZED}
         isSelected={location === selectedLocation}
@@ -76,8 +65,8 @@ const ClusteredMarkers = memo(function ClusteredMarkers({
       />
     ) : (
       <ClusterMarker
-        key={location.id}
-        markerId={location.id}
+        key={markerId}
+        markerId={markerId}
         coordinates={coordinates}
         count={locations.length}
         segments={getSegments(locations)}

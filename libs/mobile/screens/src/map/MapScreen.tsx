@@ -19,6 +19,7 @@ import { useMapCamera } from './useMapCamera';
 import { useMapCatalog } from './useMapCatalog';
 import { useMapLayout } from './useMapLayout';
 import { useMapSelection } from './useMapSelection';
+import { useRevealNewLocation } from './useRevealNewLocation';
 
 export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactElement {
   const { MapView, haptics } = useServices();
@@ -39,6 +40,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
   );
   const { draftPosition, openDraft } = useDraftPin();
   const [userPosition, setUserPosition] = useState<Coordinates | null>(null);
+  useRevealNewLocation(cameraControl, layout.frame);
   useFirstFit(catalog, cameraControl, layout.frame);
   useBackButton(selection.hasCard, selection.clearSelection);
 

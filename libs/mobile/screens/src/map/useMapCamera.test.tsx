@@ -122,3 +122,30 @@ describe('locate-me', () => {
     expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
   });
 });
+
+it('centers a new location that is out of view', async () => {
+  await renderApp({ locations: [buildLocation(KYOTO)], settings: { mapCamera: KYOTO_CAMERA } });
+  fireEvent(getMap(), 'longPress', LISBON);
+  await pressButton('Save');
+
+  await pressButton('Back');
+
+  expect(getMetersFromCenter(LISBON)).toBeLessThan(10_000);
+});
+
+it('does not move for a later location that arrives by sync', async () => {
+  const { api } = await renderApp({
+    signedInAs: TEST_EMAIL,
+    locations: [buildLocation(KYOTO)],
+    settings: { mapCamera: KYOTO_CAMERA },
+  });
+  const otherDevice = await openSignedInDevice({ server: api.server });
+  await openTab('Last Added');
+  otherDevice.addLocation({ name: 'Kiosk', ...LISBON });
+  await act(() => otherDevice.sync.syncNow());
+  await screen.findByText('Kiosk');
+
+  await openTab('Map');
+
+  expect(getMap().props.camera).toEqual(KYOTO_CAMERA);
+});

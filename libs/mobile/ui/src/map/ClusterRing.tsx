@@ -1,5 +1,5 @@
 import type { RingSegment } from '@pinfold/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createThemedStyles, radii } from '../theme';
@@ -10,6 +10,7 @@ export const CLUSTER_RING_SIZE = 54;
 const CENTER = CLUSTER_RING_SIZE / 2;
 const RING_RADIUS = 21;
 const RING_WIDTH = 6;
+const STEPS_PER_TURN = 24;
 const SHADOW_ALPHA_HEX = '1F';
 
 /** At most four characters, such as "999", "1.2k" or "12k". */
@@ -33,6 +34,22 @@ function buildArcPath({ start, end }: RingSegment): string {
   return `M${points.join(`A${RING_RADIUS} ${RING_RADIUS} 0 0 1 `)}`;
 }
 
+/** Coarse steps let most arcs skip their render when a cluster gains or loses a few locations. */
+function roundToStep(turnFraction: number): number {
+  return Math.round(turnFraction * STEPS_PER_TURN) / STEPS_PER_TURN;
+}
+
+const RingArc = memo(function RingArc(segment: RingSegment): ReactElement {
+  return (
+    <Path
+      d={buildArcPath(segment)}
+      fill="none"
+      stroke={segment.colorHex}
+      strokeWidth={RING_WIDTH}
+    />
+  );
+});
+
 interface ClusterRingProps {
   count: number;
   segments: readonly RingSegment[];
@@ -49,13 +66,12 @@ export function ClusterRing({ count, segments }: ClusterRingProps): ReactElement
         </Text>
       </View>
       <Svg width={CLUSTER_RING_SIZE} height={CLUSTER_RING_SIZE} style={StyleSheet.absoluteFill}>
-        {segments.map((segment, index) => (
-          <Path
+        {segments.map(({ colorHex, start, end }, index) => (
+          <RingArc
             key={index}
-            d={buildArcPath(segment)}
-            fill="none"
-            stroke={segment.colorHex}
-            strokeWidth={RING_WIDTH}
+            colorHex={colorHex}
+            start={roundToStep(start)}
+            end={roundToStep(end)}
           />
         ))}
       </Svg>
