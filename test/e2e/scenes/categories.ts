@@ -153,6 +153,16 @@ const categoryScenes: Scene[] = [
     },
   },
   {
+    name: 'category-selection',
+    device: DEMO_DEVICE,
+    setUp: async (page) => {
+      await openCategory(page, 'Viewpoints');
+      await pressButton(page, 'Select');
+      await page.getByRole('checkbox', { name: /End of the pier/ }).click();
+      await page.getByRole('checkbox', { name: /Old signal tower/ }).click();
+    },
+  },
+  {
     name: 'category-empty',
     device: buildCategoryDevice({ name: 'Cafés' }, 0),
     setUp: (page) => openCategory(page, 'Cafés'),

@@ -1,7 +1,7 @@
 import { formatCount } from '@pinfold/domain';
 import { useCatalogState } from '@pinfold/features/catalog';
 import { countRemoteOnlyPhotos } from '@pinfold/features/sync';
-import { ConfirmationSheet, IconTile, type SheetVisibility } from '@pinfold/ui';
+import { ConfirmationSheet, IconTile, sizes, type SheetVisibility } from '@pinfold/ui';
 import type { ReactElement } from 'react';
 import { DELETE_ACCOUNT, type AccountAction } from './accountActions';
 
@@ -25,7 +25,7 @@ export function AccountActionSheet({
     <ConfirmationSheet
       title={action.question}
       description={action.consequence + photoWarning}
-      illustration={<IconTile glyph={action.glyph} tone={action.tone} size={48} />}
+      illustration={<IconTile glyph={action.glyph} tone={action.tone} size={sizes.sheetTile} />}
       confirmLabel={action.label}
       confirmVariant={action.tone === 'error' ? 'destructive' : 'primary'}
       onConfirm={() => onConfirm(action)}

@@ -46,7 +46,7 @@ export function AddMenu({ isVisible, onClose }: SheetVisibility): ReactElement {
   return (
     <Sheet isVisible={isVisible} onClose={handleClose} {...heading}>
       {(closeSheet) => (
-        <View style={[styles.content, capture && styles.buttons, !isVisible && styles.closing]}>
+        <View style={[styles.content, !isVisible && styles.closing]}>
           {capture ? (
             <PendingCaptureOptions capture={capture} session={session} closeSheet={closeSheet} />
           ) : (
@@ -60,6 +60,5 @@ export function AddMenu({ isVisible, onClose }: SheetVisibility): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  buttons: { paddingTop: spacing.sm },
   closing: { pointerEvents: 'none' },
 });

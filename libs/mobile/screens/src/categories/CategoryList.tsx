@@ -1,5 +1,6 @@
 import { formatCount, formatInteger, type DisplayCategory } from '@pinfold/domain';
 import { useDisplayCategories } from '@pinfold/features/catalog';
+import { useServices } from '@pinfold/services';
 import {
   CardSegment,
   EmptyState,
@@ -29,6 +30,7 @@ interface CategoryListProps extends Pick<FlashListProps<DisplayCategory>, 'onScr
 }
 
 export function CategoryList({ onCreate, onDelete, onScroll }: CategoryListProps): ReactElement {
+  const { haptics } = useServices();
   const { gutter } = useScreenLayout();
   const categories = useDisplayCategories();
   const countLocations = useLocationCounts();
@@ -37,6 +39,11 @@ export function CategoryList({ onCreate, onDelete, onScroll }: CategoryListProps
   const list = useRef<FlashListRef<DisplayCategory>>(null);
   const visibleCategories = categories.filter(({ isVisibleOnMap }) => isVisibleOnMap);
   useScrollToTop(list);
+
+  function setAllVisible(isVisibleOnMap: boolean): void {
+    haptics.playLightImpact();
+    setVisibility(categories, isVisibleOnMap);
+  }
 
   function sumLocationCounts(countedCategories: readonly DisplayCategory[]): number {
     return countedCategories.reduce((sum, { id }) => sum + countLocations(id), 0);
@@ -73,8 +80,8 @@ export function CategoryList({ onCreate, onDelete, onScroll }: CategoryListProps
     <>
       <LargeTitle title="Categories" subtitle={formatSubtitle()} />
       <SectionHeader title="On the map">
-        <TextButton isSmall label="Show all" onPress={() => setVisibility(categories, true)} />
-        <TextButton isSmall label="Hide all" onPress={() => setVisibility(categories, false)} />
+        <TextButton isSmall label="Show all" onPress={() => setAllVisible(true)} />
+        <TextButton isSmall label="Hide all" onPress={() => setAllVisible(false)} />
       </SectionHeader>
     </>
   );

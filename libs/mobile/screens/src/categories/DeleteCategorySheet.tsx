@@ -1,7 +1,7 @@
 import { formatInteger, type Category } from '@pinfold/domain';
 import { useFeatures } from '@pinfold/features/app';
 import { deleteCategory, useLocations } from '@pinfold/features/catalog';
-import { CategoryTile, ConfirmationSheet, type SheetVisibility } from '@pinfold/ui';
+import { CategoryTile, ConfirmationSheet, sizes, type SheetVisibility } from '@pinfold/ui';
 import { useMemo, type ReactElement } from 'react';
 import { useUndoableWrite } from '../hooks/useWrite';
 
@@ -41,7 +41,7 @@ export function DeleteCategorySheet({
 
   return (
     <ConfirmationSheet
-      illustration={<CategoryTile category={category} size={48} />}
+      illustration={<CategoryTile category={category} size={sizes.sheetTile} />}
       title={`Delete “${category.name}”?`}
       description={describeDeletion(locationCount)}
       confirmLabel="Delete category"

@@ -68,7 +68,7 @@ export function CategoryField({
           />
         ))}
         <Chip
-          label="New"
+          label={chipCategories.length === 0 && !proposal ? 'New category' : 'New'}
           aria-label="New category"
           variant="action"
           icon={<Icon glyph={Plus} size={CHIP_ICON_SIZE} color="primary" />}
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
     marginBottom: -spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -19,8 +19,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-const TILE_SIZE = 36;
-
 interface CategoryOptionsProps {
   selectedCategoryId: string | null | undefined;
   onSelect: (categoryId: string | null) => void;
@@ -50,8 +48,8 @@ export function CategoryOptions({
         role="radio"
         isChecked={isSelected}
         title={category.name}
-        leading={<CategoryTile category={category} size={TILE_SIZE} />}
-        trailing={isSelected && <CheckMark isChecked />}
+        leading={<CategoryTile category={category} />}
+        trailing={selectedCategoryId !== undefined && <CheckMark isChecked={isSelected} />}
         onPress={() => onSelect(category.id)}
       />
     );
@@ -63,7 +61,7 @@ export function CategoryOptions({
       title={typedName === '' ? 'New category' : `Create “${typedName}”`}
       titleColor="primary"
       maxLineCount={2}
-      leading={<IconTile glyph={Plus} size={TILE_SIZE} />}
+      leading={<IconTile glyph={Plus} />}
       onPress={() => onCreate(typedName)}
     />
   );
@@ -76,9 +74,9 @@ export function CategoryOptions({
           {createRow}
           {recentCategories.length > 0 && (
             <>
-              <SectionHeader title="Recent" />
+              <SectionHeader isFlush title="Recent" />
               {recentCategories.map(renderOption)}
-              <SectionHeader title="More" />
+              <SectionHeader isFlush title="More" />
             </>
           )}
           {otherCategories.map(renderOption)}

@@ -1,5 +1,5 @@
 import { formatCount, type Location } from '@pinfold/domain';
-import { ConfirmationSheet, IconTile, type SheetVisibility } from '@pinfold/ui';
+import { ConfirmationSheet, IconTile, sizes, type SheetVisibility } from '@pinfold/ui';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { LocationThumbnail } from './LocationThumbnail';
@@ -18,7 +18,9 @@ export function DeleteLocationsSheet({
   if (location && locations.length === 1) {
     return (
       <ConfirmationSheet
-        illustration={<LocationThumbnail location={location} size={48} hasCategoryBadge={false} />}
+        illustration={
+          <LocationThumbnail location={location} size={sizes.sheetTile} hasCategoryBadge={false} />
+        }
         title={`Delete “${location.name}”?`}
         description="Its notes and photo are deleted with it."
         confirmLabel="Delete place"
@@ -28,7 +30,7 @@ export function DeleteLocationsSheet({
   }
   return (
     <ConfirmationSheet
-      illustration={<IconTile glyph={Trash2} tone="error" size={48} />}
+      illustration={<IconTile glyph={Trash2} tone="error" size={sizes.sheetTile} />}
       title={`Delete ${formatCount(locations.length, 'place')}?`}
       description="Their notes and photos are deleted with them."
       confirmLabel="Delete places"

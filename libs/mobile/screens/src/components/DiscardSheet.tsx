@@ -1,5 +1,12 @@
-import { ConfirmationSheet, useSheetState, type SheetVisibility } from '@pinfold/ui';
+import {
+  ConfirmationSheet,
+  IconTile,
+  sizes,
+  useSheetState,
+  type SheetVisibility,
+} from '@pinfold/ui';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useRef, type ReactElement } from 'react';
 
 interface DiscardGuard {
@@ -40,6 +47,7 @@ interface DiscardSheetProps {
 export function DiscardSheet({ title, guard }: DiscardSheetProps): ReactElement {
   return (
     <ConfirmationSheet
+      illustration={<IconTile glyph={PencilOff} tone="error" size={sizes.sheetTile} />}
       title={title}
       description="What you entered here hasn’t been saved."
       confirmLabel="Discard"

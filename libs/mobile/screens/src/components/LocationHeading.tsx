@@ -3,14 +3,19 @@ import { spacing, Text } from '@pinfold/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+// A longer name would fill a phone's screen at the title size.
+const MAX_TITLE_LENGTH = 48;
+
 interface LocationHeadingProps {
   location: Pick<LocationFields, 'name' | 'address'>;
 }
 
 export function LocationHeading({ location }: LocationHeadingProps): ReactElement {
+  const variant = location.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title" selectable>
+      <Text role="heading" variant={variant} selectable>
         {location.name}
       </Text>
       {location.address !== null && (

@@ -2,7 +2,7 @@ import type { Location } from '@pinfold/domain';
 import { CheckMark, Icon, ListRow } from '@pinfold/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocationSubtitle } from '../hooks/useLocationSubtitle';
 import { LocationThumbnail } from './LocationThumbnail';
 
@@ -24,6 +24,7 @@ export const LocationRow = memo(function LocationRow({
   onLongPress,
 }: LocationRowProps): ReactElement {
   const defaultSubtitle = useLocationSubtitle(location);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <ListRow
@@ -31,7 +32,8 @@ export const LocationRow = memo(function LocationRow({
       isChecked={isSelected}
       title={location.name}
       subtitle={subtitle ?? defaultSubtitle}
-      maxLineCount={1}
+      // Enlarged text gets more lines, so that as much of the name is shown.
+      maxLineCount={Math.round(fontScale)}
       leading={
         <>
           {isSelected !== undefined && <CheckMark isChecked={isSelected} />}

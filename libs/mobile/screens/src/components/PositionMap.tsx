@@ -66,6 +66,8 @@ export function PositionMap({
             accessibilityLabel="Pin"
             category={category}
             coordinates={{ latitude, longitude }}
+            // The editor's map is too low for the large pin.
+            isSelected={onCoordinatesChange === undefined}
             onDragEnd={onCoordinatesChange}
           />
         )}

@@ -4,6 +4,7 @@ import {
   CategoryBadge,
   createThemedStyles,
   radii,
+  shadows,
   spacing,
   Text,
   useCollapsedTitle,
@@ -11,7 +12,7 @@ import {
 } from '@pinfold/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContactCard } from '../components/ContactCard';
 import { HiddenCategoryNotice } from '../components/HiddenCategoryNotice';
 import { LocationHeading } from '../components/LocationHeading';
@@ -22,7 +23,8 @@ import { DetailActions } from './DetailActions';
 import { DetailBar } from './DetailBar';
 import { DetailHeader } from './DetailHeader';
 
-const HEADER_HEIGHTS = { phone: 232, tablet: 420 };
+const HEADER_HEIGHT_RATIOS = { phone: 0.275, tablet: 0.42 };
+const MIN_HEADER_HEIGHT = 190;
 
 export function LocationDetail({ location }: { location: Location }): ReactElement {
   const styles = useStyles();
@@ -30,7 +32,9 @@ export function LocationDetail({ location }: { location: Location }): ReactEleme
   const { top, bottom } = useSafeAreaInsets();
   const category = useDisplayCategory(location.categoryId);
   const showMap = useShowMap();
-  const headerHeight = isTablet ? HEADER_HEIGHTS.tablet : HEADER_HEIGHTS.phone;
+  const { height } = useSafeAreaFrame();
+  const heightRatio = isTablet ? HEADER_HEIGHT_RATIOS.tablet : HEADER_HEIGHT_RATIOS.phone;
+  const headerHeight = Math.max(MIN_HEADER_HEIGHT, Math.round(height * heightRatio));
   const { collapsedTitle, handleScroll } = useCollapsedTitle(
     location.name,
     headerHeight - 3 * radii.sheet,
@@ -77,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: shadows.topEdge,
   },
   summary: { gap: spacing.xs },
   badges: {

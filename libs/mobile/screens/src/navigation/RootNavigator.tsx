@@ -1,7 +1,8 @@
-import { ScreenFocusContext, useColors } from '@pinfold/ui';
+import { durations, ScreenFocusContext, useColors } from '@pinfold/ui';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AccountScreen } from '../account/AccountScreen';
 import { AddressSearchScreen } from '../address-search/AddressSearchScreen';
 import { CategoryEditorScreen } from '../category-editor/CategoryEditorScreen';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 // iOS 26 would otherwise take a rightward pan of a map or a photo for the back gesture.
 const EDGE_GESTURE_OPTIONS = { fullScreenGestureEnabled: false };
+const FADE_OPTIONS = { animation: 'fade', animationDuration: durations.medium } as const;
 
 function ScreenFocusProvider({ children }: { children: ReactElement }): ReactElement {
   return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
@@ -30,6 +32,7 @@ function ScreenFocusProvider({ children }: { children: ReactElement }): ReactEle
 
 export function RootNavigator(): ReactElement {
   const { background } = useColors();
+  const isMotionReduced = useReducedMotion();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
@@ -39,11 +42,11 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...(isMotionReduced && FADE_OPTIONS) }}
         screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Search" component={SearchScreen} options={FADE_OPTIONS} />
         <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
         <Stack.Screen name="CoordinateEntry" component={CoordinateEntryScreen} />
         <Stack.Screen
@@ -60,7 +63,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="CoverViewer"
           component={CoverViewerScreen}
-          options={{ ...EDGE_GESTURE_OPTIONS, animation: 'fade' }}
+          options={{ ...EDGE_GESTURE_OPTIONS, ...FADE_OPTIONS }}
         />
         <Stack.Screen name="CategoryLocations" component={CategoryLocationsScreen} />
         <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />

@@ -1,11 +1,11 @@
 import { useServices, type PositionErrorCode } from '@pinfold/services';
-import { Button, IconTile, Sheet, type SheetVisibility } from '@pinfold/ui';
+import { Button, IconTile, Sheet, sizes, type SheetVisibility } from '@pinfold/ui';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { POSITION_ERROR_TEXTS } from './positionErrors';
 
 export function PositionErrorTile(): ReactElement {
-  return <IconTile glyph={LocateOff} size={56} tone="warning" />;
+  return <IconTile glyph={LocateOff} size={sizes.sheetTile} tone="warning" />;
 }
 
 interface PositionErrorSheetProps extends SheetVisibility {

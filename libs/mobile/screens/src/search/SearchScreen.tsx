@@ -12,7 +12,13 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen>
-      <SearchBar autoFocus label={SEARCH_LABEL} query={query} onQueryChange={setQuery} />
+      <SearchBar
+        autoFocus
+        label={SEARCH_LABEL}
+        placeholder="Places or addresses"
+        query={query}
+        onQueryChange={setQuery}
+      />
       <KeyboardPadding>
         <SearchResults query={query.trim()} gutter={gutter} onTargetSelect={showMap} />
       </KeyboardPadding>

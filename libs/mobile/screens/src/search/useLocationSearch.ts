@@ -6,10 +6,11 @@ import {
   type Location,
 } from '@pinfold/domain';
 import { useDisplayCategories, useLocations } from '@pinfold/features/catalog';
+import { useScreenLayout } from '@pinfold/ui';
 import { useEffect, useMemo } from 'react';
 import { useValueWhileFocused } from '../hooks/useValueWhileFocused';
 
-const RECENT_LOCATION_COUNT = 5;
+const RECENT_LOCATION_COUNTS = { phone: 5, tablet: 10 };
 const INDEXING_BATCH_SIZE = 1000;
 
 /** Folds the text before the first keystroke, in batches that leave time for rendering. */
@@ -31,6 +32,8 @@ function useBackgroundIndexing(locations: readonly Location[]): void {
 
 /** The matches of `query` or, while it is empty, the newest locations. */
 export function useLocationSearch(query: string): readonly Location[] {
+  const { isTablet } = useScreenLayout();
+  const recentCount = isTablet ? RECENT_LOCATION_COUNTS.tablet : RECENT_LOCATION_COUNTS.phone;
   const locations = useValueWhileFocused(useLocations());
   const categories = useValueWhileFocused(useDisplayCategories());
   const newestLocations = useMemo(() => sortByNewest(locations), [locations]);
@@ -39,8 +42,8 @@ export function useLocationSearch(query: string): readonly Location[] {
   return useMemo(
     () =>
       query === ''
-        ? newestLocations.slice(0, RECENT_LOCATION_COUNT)
+        ? newestLocations.slice(0, recentCount)
         : searchLocations(newestLocations, categories, query),
-    [newestLocations, categories, query],
+    [newestLocations, categories, query, recentCount],
   );
 }

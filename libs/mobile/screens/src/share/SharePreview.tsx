@@ -1,26 +1,20 @@
 import { formatCount, type Location } from '@pinfold/domain';
-import type { MailDraft } from '@pinfold/services';
-import { Button, RowContent, spacing, Text } from '@pinfold/ui';
-import Mail from 'lucide-react-native/icons/mail';
+import { RowContent, spacing, Text } from '@pinfold/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LocationThumbnail } from '../components/LocationThumbnail';
 import { useLocationSubtitle } from '../hooks/useLocationSubtitle';
 import { MailContents } from './MailContents';
 import { ShareNotices } from './ShareNotices';
-import { usePreparedShare } from './usePreparedShare';
+import { useMissingCoverRequests, usePreparedShare } from './usePreparedShare';
 
 const MAX_ROW_COUNT = 3;
 
-interface SharePreviewProps {
-  locations: readonly Location[];
-  onConfirm: (draft: MailDraft) => void;
-}
-
 /** Mounted only while the sheet is open, so a closed sheet builds no mail. */
-export function SharePreview({ locations, onConfirm }: SharePreviewProps): ReactElement {
+export function SharePreview({ locations }: { locations: readonly Location[] }): ReactElement {
   const share = usePreparedShare(locations);
   const unlistedCount = locations.length - MAX_ROW_COUNT;
+  useMissingCoverRequests(share);
 
   return (
     <>
@@ -36,12 +30,6 @@ export function SharePreview({ locations, onConfirm }: SharePreviewProps): React
       </View>
       <MailContents locations={locations} share={share} />
       <ShareNotices share={share} />
-      <Button
-        label={share.areCoversTooLarge ? 'Write e-mail without photos' : 'Write e-mail'}
-        glyph={Mail}
-        onPress={() => onConfirm(share.draft)}
-        style={styles.button}
-      />
     </>
   );
 }
@@ -59,7 +47,6 @@ function SharedLocationRow({ location }: { location: Location }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { marginTop: -spacing.sm },
+  rows: { marginTop: -spacing.lg },
   unlistedCount: { paddingBottom: spacing.sm },
-  button: { marginTop: spacing.sm },
 });

@@ -4,9 +4,10 @@ import {
   MAX_MAIL_LOCATION_COUNT,
   type Location,
 } from '@pinfold/domain';
-import { Button, IconTile, Sheet, type SheetVisibility } from '@pinfold/ui';
+import { Button, IconTile, Sheet, sizes, type SheetVisibility } from '@pinfold/ui';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactElement } from 'react';
+import { ComposeButton } from './ComposeButton';
 import { SharePreview } from './SharePreview';
 import { useComposeMail } from './useComposeMail';
 
@@ -24,7 +25,7 @@ export function ShareSheet({ locations, onShared, ...visibility }: ShareSheetPro
       <Sheet
         title="Too many places to send"
         description={`One e-mail holds up to ${MAX_MAIL_LOCATION_COUNT} places, and you selected ${formatInteger(locations.length)}. Send them in smaller groups.`}
-        illustration={<IconTile glyph={MailWarning} size={52} tone="warning" />}
+        illustration={<IconTile glyph={MailWarning} size={sizes.sheetTile} tone="warning" />}
         {...visibility}
       >
         {(closeSheet) => <Button label="Change selection" onPress={closeSheet} />}
@@ -35,14 +36,15 @@ export function ShareSheet({ locations, onShared, ...visibility }: ShareSheetPro
     <Sheet
       title={`Share ${locations.length === 1 ? 'this place' : formatCount(locations.length, 'place')}`}
       description="Your friend doesn’t need the app to read it."
-      {...visibility}
-    >
-      {(closeSheet) => (
-        <SharePreview
+      renderFooter={(closeSheet) => (
+        <ComposeButton
           locations={locations}
-          onConfirm={(draft) => closeSheet(() => composeMail(draft, onShared))}
+          onPress={(draft) => closeSheet(() => composeMail(draft, onShared))}
         />
       )}
+      {...visibility}
+    >
+      {() => <SharePreview locations={locations} />}
     </Sheet>
   );
 }

@@ -6,24 +6,25 @@ import { prepareShare, type PreparedShare } from '@pinfold/features/sharing';
 import { useServices } from '@pinfold/services';
 import { useEffect, useMemo } from 'react';
 
-/** Also requests the covers that are not on this device, and attaches each as it arrives. */
+/** Attaches each missing cover as it arrives. */
 export function usePreparedShare(locations: readonly Location[]): PreparedShare {
   const { config, photoFiles } = useServices();
-  const { sync } = useFeatures();
   const { linkOrigin } = config;
   const categories = useCatalogState((state) => state.categories);
   const photos = useCatalogState((state) => state.photos);
   const coordinateFormat = useSetting('coordinateFormat');
 
-  const share = useMemo(
+  return useMemo(
     () => prepareShare(locations, { categories, photos, photoFiles, linkOrigin, coordinateFormat }),
     [locations, categories, photos, photoFiles, linkOrigin, coordinateFormat],
   );
+}
+
+export function useMissingCoverRequests(share: PreparedShare): void {
+  const { sync } = useFeatures();
 
   useEffect(() => {
     const cancelFunctions = share.missingCoverIds.map((photoId) => sync.requestCover(photoId));
     return () => cancelFunctions.forEach((cancelRequest) => cancelRequest());
   }, [sync, share]);
-
-  return share;
 }

@@ -6,6 +6,7 @@ import {
   spacing,
   Text,
   TopBar,
+  useScreenLayout,
   type Glyph,
 } from '@pinfold/ui';
 import type { ReactElement, ReactNode } from 'react';
@@ -26,13 +27,15 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactElement {
   const navigation = useAppNavigation();
+  const { isTablet, isCompactHeight } = useScreenLayout();
 
   return (
     <Screen>
       <TopBar leading={<BackButton onPress={navigation.goBack} />} />
       <ScreenScrollView>
-        <View style={styles.content}>
-          <IconTile glyph={glyph} size={64} />
+        <View style={[styles.content, isTablet && !isCompactHeight && styles.tabletContent]}>
+          {/* In a low window the tile would push the field under the keyboard. */}
+          {!isCompactHeight && <IconTile glyph={glyph} size={64} />}
           <View style={styles.heading}>
             <Text role="heading" variant="title">
               {title}
@@ -48,5 +51,6 @@ export function SignInLayout({
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: 20, paddingTop: 20 },
+  tabletContent: { paddingTop: 96 },
   heading: { gap: spacing.xs },
 });

@@ -34,7 +34,7 @@ it.each([
 it.each([
   [{ isOffline: true }, /Signing in needs a connection/],
   [{ forcedStatus: 400 }, /Check it for typos/],
-  [{ forcedStatus: 429 }, /Too many codes requested · Try again in 1 minute/],
+  [{ forcedStatus: 429 }, /Too many codes requested Try again in 1 minute/],
   [{ forcedStatus: 503 }, /isn’t working right now/],
 ])('explains the failure %j', async (switches, expectedMessage) => {
   await submitEmail('owner@example.com', switches);

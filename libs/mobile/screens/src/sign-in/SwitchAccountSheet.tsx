@@ -7,7 +7,7 @@ import {
   type CatalogState,
 } from '@pinfold/features/catalog';
 import { countRemoteOnlyPhotos, isWaitingToSync } from '@pinfold/features/sync';
-import { Button, IconTile, Notice, Sheet, type SheetVisibility } from '@pinfold/ui';
+import { Button, IconTile, Notice, Sheet, sizes, type SheetVisibility } from '@pinfold/ui';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
@@ -42,7 +42,7 @@ export function SwitchAccountSheet({
     <Sheet
       title="Bring your places along?"
       description={`This device has ${records} from a different account. Add them to ${email}, or remove them from this device.${syncedNote}`}
-      illustration={<IconTile glyph={Users} size={48} />}
+      illustration={<IconTile glyph={Users} size={sizes.sheetTile} />}
       {...visibility}
     >
       {(closeSheet) => (

@@ -1,6 +1,14 @@
-import { IconTile, RowContent, spacing, Text, type Glyph, type Tone } from '@pinfold/ui';
+import {
+  IconTile,
+  RowContent,
+  spacing,
+  Text,
+  useIsCompactWidth,
+  type Glyph,
+  type Tone,
+} from '@pinfold/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 // The window's width divided by the font scale, below which the button would squeeze the title.
 const MIN_INLINE_BUTTON_WIDTH = 300;
@@ -25,8 +33,7 @@ export function StatusRow({
   button,
   children,
 }: StatusRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isButtonInline = width / fontScale >= MIN_INLINE_BUTTON_WIDTH;
+  const isButtonInline = !useIsCompactWidth(MIN_INLINE_BUTTON_WIDTH);
 
   return (
     <>

@@ -42,7 +42,7 @@ export function Chip({ label, icon, variant, ...touchableProps }: ChipProps): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { maxWidth: 260 },
+  target: { maxWidth: 260, paddingVertical: spacing.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

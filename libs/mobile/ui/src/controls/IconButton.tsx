@@ -12,7 +12,7 @@ const ICON_BY_VARIANT = {
 
 interface IconButtonProps extends Action {
   glyph: Glyph;
-  /** `floating` and `prominent` sit above a map or a photo. */
+  /** `plain` ends a top bar; `floating` and `prominent` sit above a map or a photo. */
   variant?: keyof typeof ICON_BY_VARIANT;
   isDisabled?: boolean;
 }
@@ -31,7 +31,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.plain, styles[variant]]}
+      style={[styles.button, styles[variant]]}
     >
       <Icon glyph={glyph} {...ICON_BY_VARIANT[variant]} />
     </Touchable>
@@ -39,7 +39,8 @@ export function IconButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  plain: { alignItems: 'center' },
+  button: { alignItems: 'center' },
+  plain: { alignItems: 'flex-end' },
   floating: {
     width: 46,
     height: 46,

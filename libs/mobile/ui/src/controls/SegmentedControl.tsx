@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing } from '../theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radii, shadows, spacing } from '../theme';
 import { Text } from '../typography';
 import { Touchable } from './Touchable';
 
@@ -40,6 +40,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

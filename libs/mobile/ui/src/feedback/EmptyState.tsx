@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, type Action } from '../controls';
+import { useScreenLayout } from '../layout/useScreenLayout';
 import { spacing } from '../theme';
 import { IconTile, Text, type Glyph, type Tone } from '../typography';
+
+const MESSAGE_WIDTH = 290;
 
 interface EmptyStateProps {
   glyph: Glyph;
@@ -20,10 +23,13 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
+  const { isCompactHeight } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <View style={styles.container}>
-      <IconTile glyph={glyph} size={88} tone={tone} />
-      <View style={styles.message}>
+    <View style={[styles.container, isCompactHeight && styles.compactContainer]}>
+      <IconTile glyph={glyph} size={isCompactHeight ? 64 : 88} tone={tone} />
+      <View style={[styles.message, { maxWidth: MESSAGE_WIDTH * fontScale }]}>
         <Text role="heading" variant="heading" style={styles.centeredText}>
           {title}
         </Text>
@@ -44,7 +50,8 @@ const styles = StyleSheet.create({
     gap: 20,
     paddingVertical: spacing.xxl,
   },
-  message: { maxWidth: 290, gap: spacing.xs },
+  compactContainer: { gap: spacing.lg, paddingVertical: spacing.lg },
+  message: { gap: spacing.xs },
   centeredText: { textAlign: 'center' },
   action: { paddingHorizontal: spacing.xl },
 });

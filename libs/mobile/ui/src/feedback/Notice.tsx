@@ -17,6 +17,7 @@ const GLYPH_BY_TONE: Record<Tone, Glyph> = {
 interface NoticeProps {
   tone: Tone;
   title: string;
+  /** A sentence starts its own line; a fragment follows the title. */
   detail?: string;
   glyph?: Glyph;
   action?: Action;
@@ -31,6 +32,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const separator = detail?.endsWith('.') ? '\n' : ' · ';
   useAnnouncement(detail ? `${title}. ${detail}` : title);
 
   return (
@@ -40,7 +42,7 @@ export function Notice({
         <Text variant="captionStrong" color={tone}>
           {title}
         </Text>
-        {detail ? ` · ${detail}` : null}
+        {detail ? separator + detail : null}
       </Text>
       {action && <TextButton isSmall color={tone} {...action} />}
     </View>

@@ -27,6 +27,7 @@ interface SnackbarContent {
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
 const SnackbarHeightContext = createContext(0);
+const RegisterBottomBarContext = createContext<(() => () => void) | null>(null);
 
 export function useShowSnackbar(): ShowSnackbar {
   const showSnackbar = useContext(ShowSnackbarContext);
@@ -41,11 +42,28 @@ export function useSnackbarHeight(): number {
   return useContext(SnackbarHeightContext);
 }
 
+/** Keeps the snackbar above the caller, a bottom bar, while `isBarVisible`. */
+export function useSnackbarClearance(isBarVisible: boolean): void {
+  const registerBottomBar = useContext(RegisterBottomBarContext);
+
+  useEffect(
+    () => (isBarVisible ? registerBottomBar?.() : undefined),
+    [isBarVisible, registerBottomBar],
+  );
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const [height, setHeight] = useState<number>(sizes.snackbar);
+  const [bottomBarCount, setBottomBarCount] = useState(0);
   const lastId = useRef(0);
+  const barHeight = bottomBarCount > 0 ? sizes.tabBar : 0;
+
+  const registerBottomBar = useCallback(() => {
+    setBottomBarCount((count) => count + 1);
+    return () => setBottomBarCount((count) => count - 1);
+  }, []);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     lastId.current += 1;
@@ -64,11 +82,13 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarHeightContext value={content ? height : 0}>{children}</SnackbarHeightContext>
+      <RegisterBottomBarContext value={registerBottomBar}>
+        <SnackbarHeightContext value={content ? height : 0}>{children}</SnackbarHeightContext>
+      </RegisterBottomBarContext>
       {content && (
         <View
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-          style={[styles.host, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}
+          style={[styles.host, { bottom: insets.bottom + barHeight + spacing.md }]}
         >
           <Snackbar
             key={content.id}

@@ -1,15 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../feedback';
+import { typography } from '../theme';
 import { Icon, Text } from '../typography';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
 
   return (
     <View accessible role="alert" style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
         <Icon glyph={CircleAlert} size={16} color="error" />
       </View>
       <Text variant="caption" color="error" style={styles.message}>
@@ -21,6 +23,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

@@ -7,8 +7,11 @@ import { createThemedStyles, radii, sizes, spacing, useColors, useThemeScheme } 
 import { Icon } from '../typography';
 import { inputTextStyle } from './inputText';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
-  /** Also the placeholder. */
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'placeholder' | 'onSubmitEditing'
+> {
+  /** Also the default placeholder. */
   label: string;
   query: string;
   onQueryChange: (query: string) => void;

@@ -1,16 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable, type TouchableProps } from '../controls';
+import { useSnackbarClearance } from '../feedback';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
   radii,
   sizes,
   spacing,
+  typography,
   type ColorRole,
 } from '../theme';
 import { Icon, Text, type Glyph } from '../typography';
+import { ScreenFocusContext } from './ScreenFocusContext';
 import { useScreenLayout } from './useScreenLayout';
 
 interface BottomBarProps {
@@ -23,6 +26,7 @@ export function BottomBar({ role, children }: BottomBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { gutter } = useScreenLayout();
+  useSnackbarClearance(useContext(ScreenFocusContext));
 
   return (
     <View
@@ -50,11 +54,12 @@ export function BottomBarItem({
   ...touchableProps
 }: BottomBarItemProps): ReactElement {
   const styles = useStyles();
+  const isSelected = touchableProps['aria-selected'];
 
   return (
     <Touchable aria-label={label} style={styles.item} {...touchableProps}>
       <View style={styles.iconFrame}>
-        {touchableProps['aria-selected'] && <View style={styles.selectionPill} />}
+        {isSelected && <View style={styles.selectionPill} />}
         <Icon glyph={glyph} size={22} color={color} />
       </View>
       <Text
@@ -63,6 +68,7 @@ export function BottomBarItem({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[styles.label, isSelected === false && styles.unselectedLabel]}
       >
         {label}
       </Text>
@@ -79,6 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   item: { flex: 1, minHeight: sizes.tabBar, alignItems: 'center', gap: 2, paddingTop: spacing.xs },
   iconFrame: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
+  label: { paddingHorizontal: 2 },
+  unselectedLabel: { fontFamily: typography.body.fontFamily },
   selectionPill: {
     position: 'absolute',
     inset: 0,

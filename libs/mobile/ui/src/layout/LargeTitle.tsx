@@ -14,7 +14,7 @@ interface LargeTitleProps {
 /** The first thing in a screen's scrolling content. */
 export function LargeTitle({ title, subtitle, leading }: LargeTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !!subtitle && styles.subtitledRow]}>
       {leading}
       <View style={styles.text}>
         <Text role="heading" variant={leading ? 'title' : 'largeTitle'}>
@@ -48,5 +48,6 @@ export function useCollapsedTitle(title: string, collapseOffset = COLLAPSE_OFFSE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  subtitledRow: { paddingBottom: spacing.md },
   text: { flex: 1 },
 });

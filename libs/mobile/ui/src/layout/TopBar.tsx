@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../controls';
+import { Touchable } from '../controls';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
-import { Text } from '../typography';
+import { Icon, Text } from '../typography';
 import { useScreenLayout } from './useScreenLayout';
 
 interface TopBarProps {
@@ -35,12 +35,27 @@ export function TopBar({ title, leading, trailing }: TopBarProps): ReactElement 
 }
 
 export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
-  return <TextButton label="Back" glyph={ChevronLeft} onPress={onPress} />;
+  return (
+    <Touchable aria-label="Back" onPress={onPress} style={styles.backButton}>
+      <Icon glyph={ChevronLeft} size={24} color="primary" />
+      <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        Back
+      </Text>
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  // Equal sides center the title; a wider side displaces it instead of overlapping it.
+  side: { minWidth: '25%', flexDirection: 'row', alignItems: 'center' },
   trailingSide: { justifyContent: 'flex-end' },
-  title: { maxWidth: '44%' },
+  title: { flex: 1, paddingHorizontal: spacing.xs, textAlign: 'center' },
+  // The margin offsets the chevron's own padding, which aligns it with the content below.
+  backButton: { flexDirection: 'row', alignItems: 'center', marginLeft: -6 },
 });

@@ -3,6 +3,7 @@ export * from './EditorBar';
 export * from './KeyboardPadding';
 export * from './LargeTitle';
 export * from './Screen';
+export * from './ScreenFocusContext';
 export * from './ScreenScrollView';
 export * from './TopBar';
 export * from './useScreenLayout';

@@ -3,16 +3,18 @@ import { sizes, spacing } from '../theme';
 
 interface ScreenLayout {
   isTablet: boolean;
+  isCompactHeight: boolean;
   /** The horizontal padding that keeps content at a readable width and inside the safe area. */
   gutter: number;
 }
 
 export function useScreenLayout(): ScreenLayout {
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const { left, right } = useSafeAreaInsets();
 
   return {
     isTablet: width >= sizes.tabletMinWidth,
+    isCompactHeight: height <= sizes.compactMaxHeight,
     gutter: Math.max(spacing.lg + Math.max(left, right), (width - sizes.readableWidth) / 2),
   };
 }

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
-import { createThemedStyles, spacing, type ColorRole } from '../theme';
+import { createThemedStyles, spacing, useIsCompactWidth, type ColorRole } from '../theme';
 import { Icon, Text } from '../typography';
 
 export interface RowContentProps {
@@ -27,16 +27,28 @@ export function RowContent({
   isFlush,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsCompactWidth();
 
   return (
     <View style={[styles.row, isFlush && styles.flushRow]}>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
+        {isStacked && <View style={styles.stackedLeading}>{leading}</View>}
+        <Text
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={maxLineCount}
+          style={styles.line}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={maxLineCount}
+            style={styles.line}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -87,6 +99,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 11,
   },
   flushRow: { paddingHorizontal: 0 },
+  stackedLeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   text: { flex: 1 },
+  // Right-to-left text also starts beside the tile.
+  line: { textAlign: 'left' },
   pressed: { backgroundColor: colors.surfaceMuted },
 }));

@@ -1,17 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Text } from '../typography';
 
 interface SectionHeaderProps {
   title: string;
+  /** Omits the side padding, above rows that are not inside a card. */
+  isFlush?: boolean;
   /** Text buttons that act on the section. */
   children?: ReactNode;
 }
 
-export function SectionHeader({ title, children }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, isFlush, children }: SectionHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !children && styles.titleOnly, !isFlush && styles.inset]}>
       <Text role="heading" variant="overline" color="textSecondary" style={styles.title}>
         {title}
       </Text>
@@ -22,12 +24,12 @@ export function SectionHeader({ title, children }: SectionHeaderProps): ReactEle
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
   },
+  // Buttons bring the same height through their touch targets.
+  titleOnly: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  inset: { paddingHorizontal: spacing.xs },
   title: { flex: 1 },
 });

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Dimensions,
   Keyboard,
@@ -16,12 +9,10 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ScreenFocusContext, useScreenLayout } from '../layout';
 import { durations, useColors } from '../theme';
 import { SheetPanel, type SheetHeading } from './SheetPanel';
 import { useSheetLock } from './useSheetLock';
-
-/** False inside a screen that another one covers, as when a link arrives. Its sheets then close. */
-export const ScreenFocusContext = createContext(true);
 
 export interface SheetVisibility {
   isVisible: boolean;
@@ -32,6 +23,8 @@ export interface SheetVisibility {
 export type CloseSheet = (nextAction?: () => void) => void;
 
 interface SheetProps extends SheetVisibility, SheetHeading {
+  /** Stays in view below the scrolling content. */
+  renderFooter?: (closeSheet: CloseSheet) => ReactNode;
   children: (closeSheet: CloseSheet) => ReactNode;
 }
 
@@ -39,8 +32,15 @@ interface SheetProps extends SheetVisibility, SheetHeading {
  * The app's only modal. iOS presents no picker, screen or other sheet while one is closing, so start
  * those through `closeSheet`, and keep the sheet mounted until then.
  */
-export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps): ReactElement {
+export function Sheet({
+  isVisible,
+  onClose,
+  renderFooter,
+  children,
+  ...heading
+}: SheetProps): ReactElement {
   const colors = useColors();
+  const { isTablet } = useScreenLayout();
   const { width, height } = useWindowDimensions();
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useReducedMotion() ? 1 : durations.medium;
@@ -79,12 +79,14 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
     <Modal
       aria-label={heading.title}
       isVisible={isVisible && canOpen}
+      animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
+      animationOut={isTablet ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropColor={colors.scrim}
-      backdropOpacity={0.5}
+      backdropOpacity={0.45}
       deviceWidth={width}
       // Before Android 15 the window excludes the system bars, which the backdrop must cover.
       deviceHeight={Math.max(height, Dimensions.get('screen').height)}
@@ -100,8 +102,16 @@ export function Sheet({ isVisible, onClose, children, ...heading }: SheetProps):
       style={styles.modal}
       {...dismissalHandler}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <SheetPanel isVisible={isVisible} onClose={onClose} {...heading}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isTablet && styles.centered]}
+      >
+        <SheetPanel
+          isVisible={isVisible}
+          onClose={onClose}
+          footer={renderFooter?.(closeSheet)}
+          {...heading}
+        >
           {children(closeSheet)}
         </SheetPanel>
       </KeyboardAvoidingView>
@@ -117,4 +127,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  centered: { justifyContent: 'center' },
 });

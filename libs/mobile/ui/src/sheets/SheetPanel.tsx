@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenLayout } from '../layout';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { Text } from '../typography';
 import { useDragToClose } from './useDragToClose';
@@ -15,6 +16,7 @@ export interface SheetHeading {
 interface SheetPanelProps extends SheetHeading {
   isVisible: boolean;
   onClose: () => void;
+  footer: ReactNode;
   children: ReactNode;
 }
 
@@ -24,16 +26,20 @@ export function SheetPanel({
   illustration,
   isVisible,
   onClose,
+  footer,
   children,
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { isTablet } = useScreenLayout();
   const { dragOffset, dragHandlers } = useDragToClose(isVisible, onClose);
+  const paddingBottom = isTablet ? spacing.xl : Math.max(bottom, spacing.sm) + spacing.md;
 
   return (
     <Animated.View
       style={[
         styles.panel,
+        isTablet && [styles.dialog, { marginBottom: bottom + spacing.xl }],
         { marginTop: top + spacing.xl, transform: [{ translateY: dragOffset }] },
       ]}
     >
@@ -45,11 +51,11 @@ export function SheetPanel({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: Math.max(bottom, spacing.lg) + spacing.xs },
+          { paddingBottom: footer ? spacing.xs : paddingBottom },
         ]}
       >
         {illustration && <View style={styles.illustration}>{illustration}</View>}
-        <View style={styles.heading}>
+        <View style={[styles.heading, !!description && styles.describedHeading]}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -57,6 +63,7 @@ export function SheetPanel({
         </View>
         {children}
       </ScrollView>
+      {footer && <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -69,6 +76,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    // In the dark theme the surface alone does not stand out from a dimmed map.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
+  },
+  dialog: {
+    maxWidth: 480,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
   },
   handleArea: { height: 28, alignItems: 'center', paddingTop: spacing.sm },
   handle: {
@@ -81,4 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: 20 },
   illustration: { paddingBottom: spacing.xs },
   heading: { gap: spacing.xs, paddingBottom: spacing.xs },
+  describedHeading: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
 }));

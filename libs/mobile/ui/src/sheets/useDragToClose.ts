@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Animated, PanResponder, type GestureResponderHandlers } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '../theme';
 
 const CLOSE_DISTANCE = 60;
@@ -12,6 +13,7 @@ interface DragToClose {
 /** For the sheet's handle only: react-native-modal's own swipe takes drags from scrolling content. */
 export function useDragToClose(isVisible: boolean, onClose: () => void): DragToClose {
   const [dragOffset] = useState(() => new Animated.Value(0));
+  const durationMs = useReducedMotion() ? 0 : durations.short;
 
   useEffect(() => {
     if (isVisible) {
@@ -30,13 +32,13 @@ export function useDragToClose(isVisible: boolean, onClose: () => void): DragToC
           } else {
             Animated.timing(dragOffset, {
               toValue: 0,
-              duration: durations.short,
+              duration: durationMs,
               useNativeDriver: true,
             }).start();
           }
         },
       }),
-    [dragOffset, onClose],
+    [dragOffset, durationMs, onClose],
   );
 
   return { dragOffset, dragHandlers: panHandlers };

@@ -7,10 +7,12 @@ export const radii = { field: 12, button: 14, card: 16, sheet: 24, pill: 999 } a
 export const sizes = {
   touchTarget: 44,
   field: 48,
+  sheetTile: 48,
   snackbar: 52,
   tabBar: 56,
   readableWidth: 640,
   tabletMinWidth: 700,
+  compactMaxHeight: 700,
 } as const;
 
 export const durations = { short: 150, medium: 220 } as const;
@@ -18,6 +20,7 @@ export const durations = { short: 150, medium: 220 } as const;
 export const shadows = {
   raised: '0 1px 3px rgba(8, 16, 13, 0.16)',
   floating: '0 1px 3px rgba(8, 16, 13, 0.14), 0 4px 12px rgba(8, 16, 13, 0.12)',
+  topEdge: '0 -8px 12px -6px rgba(8, 16, 13, 0.16)',
 } as const;
 
 /** The cap on text scaling inside bars, whose labels share one line. */

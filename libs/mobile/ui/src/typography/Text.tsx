@@ -4,8 +4,9 @@ import { typography, useColors, type ColorRole, type TextVariant } from '../them
 
 // Titles are large to begin with; scaled further, a single word would not fit on a line.
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
-  largeTitle: 1.4,
-  title: 1.5,
+  largeTitle: 1.3,
+  title: 1.35,
+  heading: 1.6,
 };
 
 export interface TextProps extends NativeTextProps {

@@ -8,6 +8,7 @@ import {
   Text,
   Touchable,
   useAnnouncement,
+  useIsCompactWidth,
 } from '@pinfold/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -18,7 +19,7 @@ import { useLocationSubtitle } from '../../hooks/useLocationSubtitle';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useToggleFavorite } from '../../hooks/useToggleFavorite';
 import { useAppNavigation } from '../../navigation/routes';
-import { cardStyles } from './cardStyles';
+import { cardStyles, MIN_PICTURE_CARD_WIDTH } from './cardStyles';
 
 export function LocationPreview({ location }: { location: Location }): ReactElement {
   const navigation = useAppNavigation();
@@ -27,6 +28,7 @@ export function LocationPreview({ location }: { location: Location }): ReactElem
   const toggleFavorite = useToggleFavorite(location);
   const openUrl = useOpenUrl();
   const { name, isFavorite } = location;
+  const hasPicture = !useIsCompactWidth(MIN_PICTURE_CARD_WIDTH);
   useAnnouncement(`${name} selected`);
 
   function openDetail(): void {
@@ -37,7 +39,9 @@ export function LocationPreview({ location }: { location: Location }): ReactElem
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={cardStyles.content}>
       <View style={cardStyles.summary}>
         <Touchable onPress={openDetail} style={[cardStyles.summary, cardStyles.text]}>
-          <LocationThumbnail location={location} size={76} hasCategoryBadge={false} />
+          {hasPicture && (
+            <LocationThumbnail location={location} size={76} hasCategoryBadge={false} />
+          )}
           <View style={cardStyles.text}>
             <Text variant="heading" numberOfLines={2}>
               {name}

@@ -1,13 +1,13 @@
 import { formatCoordinates } from '@pinfold/domain';
 import { useSetting } from '@pinfold/features/settings';
 import type { PointOfInterest } from '@pinfold/services';
-import { Button, IconTile, Text, useAnnouncement } from '@pinfold/ui';
+import { Button, IconTile, Text, useAnnouncement, useIsCompactWidth } from '@pinfold/ui';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { LocationDraft } from '../../navigation/routes';
-import { cardStyles } from './cardStyles';
+import { cardStyles, MIN_PICTURE_CARD_WIDTH } from './cardStyles';
 import { CloseButton } from './CloseButton';
 
 interface PointOfInterestPreviewProps {
@@ -22,12 +22,13 @@ export function PointOfInterestPreview({
   onClose,
 }: PointOfInterestPreviewProps): ReactElement {
   const coordinateFormat = useSetting('coordinateFormat');
+  const hasPicture = !useIsCompactWidth(MIN_PICTURE_CARD_WIDTH);
   useAnnouncement(`${fields.name} selected`);
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={cardStyles.content}>
       <View style={cardStyles.summary}>
-        <IconTile glyph={MapPin} size={52} />
+        {hasPicture && <IconTile glyph={MapPin} size={52} />}
         <View style={cardStyles.text}>
           <Text role="heading" variant="heading" numberOfLines={2}>
             {fields.name}
