@@ -40,7 +40,7 @@ it('deletes the account and keeps the locations on the device', async () => {
   expect([api.server.accountsByEmail.size, readStorage().locations.length]).toEqual([0, 1]);
 });
 
-it('keeps the account when the deletion is cancelled', async () => {
+it('keeps the account when the deletion is canceled', async () => {
   const { api } = await openAccount();
 
   await pressButton('Delete account');

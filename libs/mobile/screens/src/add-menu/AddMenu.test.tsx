@@ -91,7 +91,7 @@ describe('From photo', () => {
 });
 
 describe('Camera without a position fix', () => {
-  async function takePictureWithTimeout() {
+  async function takePhotoWithTimeout() {
     const app = await openAddMenu();
     app.services.positionProvider.result = { ok: false, errorCode: 'timeout' };
     queueImage(app.services);
@@ -101,7 +101,7 @@ describe('Camera without a position fix', () => {
   }
 
   it('keeps the picture for a second attempt', async () => {
-    const { services, readStorage } = await takePictureWithTimeout();
+    const { services, readStorage } = await takePhotoWithTimeout();
     services.positionProvider.result = { ok: true, coordinates: FAKE_POSITION };
 
     await pressInSheet('Try again');
@@ -111,7 +111,7 @@ describe('Camera without a position fix', () => {
   });
 
   it('passes the picture to manual placement when the sheet is dismissed', async () => {
-    const { services } = await takePictureWithTimeout();
+    const { services } = await takePhotoWithTimeout();
 
     await dismissSheet();
 

@@ -13,7 +13,8 @@ export function PendingCaptureOptions({
   capture,
   ...sheetProps
 }: PendingCaptureOptionsProps): ReactElement {
-  const { startCapture, retryPosition, placePin, openScreen } = useCaptureActions(sheetProps);
+  const { startCapture, retryPosition, openPinPlacement, openScreen } =
+    useCaptureActions(sheetProps);
   const errorCode = capture.step === 'unlocated' ? capture.errorCode : null;
 
   return (
@@ -22,7 +23,7 @@ export function PendingCaptureOptions({
         label="Place the pin myself"
         glyph={MapPin}
         variant={errorCode === null ? 'tonal' : 'primary'}
-        onPress={() => placePin(capture)}
+        onPress={() => openPinPlacement(capture)}
       />
       {errorCode === 'noPhotoPosition' && (
         <Button

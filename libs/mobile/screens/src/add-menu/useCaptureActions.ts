@@ -15,7 +15,7 @@ export interface CaptureSheetProps {
 interface CaptureActions {
   startCapture: (source: CaptureSource) => void;
   retryPosition: (capture: Capture) => void;
-  placePin: (capture: Capture) => void;
+  openPinPlacement: (capture: Capture) => void;
   openScreen: (name: 'AddressSearch' | 'CoordinateEntry') => void;
 }
 
@@ -37,7 +37,7 @@ export function useCaptureActions({ session, closeSheet }: CaptureSheetProps): C
     }
   }
 
-  function placePin({ source, cover }: Capture): void {
+  function openPinPlacement({ source, cover }: Capture): void {
     session.releaseCapture();
     closeSheet(() => navigation.navigate('PinPlacement', { source, cover }));
   }
@@ -45,7 +45,7 @@ export function useCaptureActions({ session, closeSheet }: CaptureSheetProps): C
   return {
     startCapture,
     retryPosition: (capture) => void session.retryPosition(capture).then(openEditor),
-    placePin,
+    openPinPlacement,
     openScreen: (name) => closeSheet(() => navigation.navigate(name)),
   };
 }

@@ -63,7 +63,7 @@ it('saves a chosen result', async () => {
   ]);
 });
 
-it('keeps a newer answer when an older one arrives after it', async () => {
+it('keeps a newer response when an older one arrives after it', async () => {
   const { api } = await openAddressSearch();
   api.delayMs = 5000;
   enterQuery('tile');

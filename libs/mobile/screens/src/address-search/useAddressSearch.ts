@@ -7,13 +7,13 @@ const DEBOUNCE_DELAY_MS = 350;
 
 export type AddressSearchError = 'offline' | 'rateLimited' | 'unavailable' | 'tooLong';
 
-/** Each attempt is its own object, so that an answer counts only for the attempt that asked. */
+/** Each attempt is its own object, so that a response applies only to its own attempt. */
 interface Attempt {
   query: string;
   delayMs: number;
 }
 
-interface Answer {
+interface SearchResponse {
   attempt: Attempt;
   results: readonly AddressResult[];
   error: AddressSearchError | null;
@@ -50,13 +50,13 @@ function getLocalState(query: string, isOnline: boolean): AddressSearchState | n
   return query === '' ? { status: 'idle' } : null;
 }
 
-function getRequestState(attempt: Attempt, answer: Answer | null): AddressSearchState {
-  if (answer?.attempt !== attempt) {
-    return { status: 'loading', results: answer?.results ?? [] };
+function getRequestState(attempt: Attempt, response: SearchResponse | null): AddressSearchState {
+  if (response?.attempt !== attempt) {
+    return { status: 'loading', results: response?.results ?? [] };
   }
-  return answer.error
-    ? { status: 'failed', error: answer.error }
-    : { status: 'loaded', results: answer.results };
+  return response.error
+    ? { status: 'failed', error: response.error }
+    : { status: 'loaded', results: response.results };
 }
 
 /** Searches at once for `initialText`, after a pause in typing, and when the connection returns. */
@@ -65,13 +65,13 @@ export function useAddressSearch(initialText: string): AddressSearch {
   const { isOnline } = useNetworkState();
   const [text, setText] = useState(initialText);
   const [attempt, setAttempt] = useState({ query: cleanSingleLineText(initialText), delayMs: 0 });
-  const [answer, setAnswer] = useState<Answer | null>(null);
+  const [response, setResponse] = useState<SearchResponse | null>(null);
   const localState = getLocalState(attempt.query, isOnline);
   const canSend = localState === null;
 
   useEffect(() => {
     if (!canSend) {
-      setAnswer(null);
+      setResponse(null);
       return undefined;
     }
     const controller = new AbortController();
@@ -82,7 +82,7 @@ export function useAddressSearch(initialText: string): AddressSearch {
         (error: unknown) => ({ results: [], error: classifyError(error) }),
       );
       if (!controller.signal.aborted) {
-        setAnswer({ attempt, ...outcome });
+        setResponse({ attempt, ...outcome });
       }
     }
 
@@ -103,7 +103,7 @@ export function useAddressSearch(initialText: string): AddressSearch {
 
   return {
     text,
-    state: localState ?? getRequestState(attempt, answer),
+    state: localState ?? getRequestState(attempt, response),
     changeText,
     searchNow: () => setAttempt({ query: attempt.query, delayMs: 0 }),
   };

@@ -4,11 +4,8 @@ import {
   BottomBar,
   EditorBar,
   KeyboardPadding,
-  Notice,
   Screen,
-  spacing,
   TextButton,
-  useScreenLayout,
   useSheetState,
 } from '@pinfold/ui';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -16,6 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteCategorySheet } from '../categories/DeleteCategorySheet';
 import { DiscardSheet, useDiscardGuard } from '../components/DiscardSheet';
+import { EditorNotice } from '../components/EditorNotice';
 import { WriteErrorNotice } from '../components/WriteErrorNotice';
 import type { StackScreenProps } from '../navigation/routes';
 import { CategoryForm } from './CategoryForm';
@@ -77,16 +75,12 @@ export function CategoryEditorScreen({
 }
 
 function DeletedCategoryNotice(): ReactElement {
-  const { gutter } = useScreenLayout();
-
   return (
-    <View style={{ paddingHorizontal: gutter, paddingBottom: spacing.sm }}>
-      <Notice
-        tone="warning"
-        title="Deleted on another device"
-        detail="Its places moved to Uncategorised. Save creates it again, empty."
-      />
-    </View>
+    <EditorNotice
+      tone="warning"
+      title="Deleted on another device"
+      detail="Its places moved to Uncategorised. Save creates it again, empty."
+    />
   );
 }
 

@@ -1,18 +1,13 @@
-import { Notice, spacing, useScreenLayout } from '@pinfold/ui';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { EditorNotice } from './EditorNotice';
 
-/** Sits between an editor's bar and its scrolling form after `tryWrite` has returned false. */
+/** Shown after `tryWrite` has returned false. */
 export function WriteErrorNotice(): ReactElement {
-  const { gutter } = useScreenLayout();
-
   return (
-    <View style={{ paddingHorizontal: gutter, paddingBottom: spacing.sm }}>
-      <Notice
-        tone="error"
-        title="Couldn’t save"
-        detail="Your changes are still here. Free up some storage and try again."
-      />
-    </View>
+    <EditorNotice
+      tone="error"
+      title="Couldn’t save"
+      detail="Your changes are still here. Free up some storage and try again."
+    />
   );
 }

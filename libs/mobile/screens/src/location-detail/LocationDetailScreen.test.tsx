@@ -93,7 +93,7 @@ it('offers to show a hidden category', async () => {
   expect(readStorage().categories[0].isVisibleOnMap).toBe(true);
 });
 
-it('keeps the location when the deletion is cancelled', async () => {
+it('keeps the location when the deletion is canceled', async () => {
   const { readStorage } = await openDetail();
 
   await pressButton('Delete place');

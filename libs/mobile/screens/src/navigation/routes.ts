@@ -11,7 +11,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-/** What a way of adding a place hands to the editor. Its text is not validated yet. */
+/** What a way of adding a location passes to the editor. Its text is not validated yet. */
 export type LocationDraft = Partial<LocationInput> & Coordinates & { source: LocationSource };
 
 export type MapTarget =

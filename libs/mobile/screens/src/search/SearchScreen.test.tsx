@@ -8,7 +8,7 @@ const LOCATIONS = [
   buildLocation({ name: 'Tile museum' }),
 ];
 
-async function searchFor(query, locations = LOCATIONS) {
+async function searchLocations(query, locations = LOCATIONS) {
   const app = await renderApp({ locations });
   await pressButton('Search places or addresses');
   fireEvent.changeText(screen.getByRole('searchbox'), query);
@@ -16,38 +16,38 @@ async function searchFor(query, locations = LOCATIONS) {
 }
 
 it('lists the newest locations before anything is typed', async () => {
-  await searchFor('');
+  await searchLocations('');
 
   expect(screen.getByText('Tile museum')).toBeOnTheScreen();
 });
 
 it('explains an empty catalog', async () => {
-  await searchFor('', []);
+  await searchLocations('', []);
 
   expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
 it('lists only the matches', async () => {
-  await searchFor('cafe');
+  await searchLocations('cafe');
 
   expect(screen.getByText('Harbour Café')).toBeOnTheScreen();
   expect(screen.queryByText('Tile museum')).toBeNull();
 });
 
 it('quotes the note that matched', async () => {
-  await searchFor('harb');
+  await searchLocations('harb');
 
   expect(screen.getByText('Note: two streets up from the harbour')).toBeOnTheScreen();
 });
 
 it('says so when nothing matches', async () => {
-  await searchFor('zebra');
+  await searchLocations('zebra');
 
   expect(screen.getByText('None of your places match')).toBeOnTheScreen();
 });
 
 it('mounts few rows of many matches', async () => {
-  await searchFor(
+  await searchLocations(
     'park',
     Array.from({ length: 500 }, () => buildLocation({ name: 'Parking' })),
   );
@@ -56,7 +56,7 @@ it('mounts few rows of many matches', async () => {
 });
 
 it('shows a pressed result on the map', async () => {
-  await searchFor('tile');
+  await searchLocations('tile');
 
   await pressButton(/Tile museum/);
 
@@ -64,7 +64,7 @@ it('shows a pressed result on the map', async () => {
 });
 
 it('sends nothing to the server', async () => {
-  const { api } = await searchFor('harb');
+  const { api } = await searchLocations('harb');
 
   await pressButton('Cancel');
 
@@ -74,7 +74,7 @@ it('sends nothing to the server', async () => {
 it.each(['45.5, 10.25', 'https://www.google.com/maps?q=45.5,10.25'])(
   'saves a location at the pasted position %s',
   async (text) => {
-    const { readStorage } = await searchFor(text, []);
+    const { readStorage } = await searchLocations(text, []);
 
     await pressButton(/Add a place here/);
     await pressButton('Save');
@@ -89,7 +89,7 @@ it.each([
   ['https://maps.app.goo.gl/abc123', /A short link doesn’t show where the place is/],
   ['95.5, 100.5', /Latitude must be between −90 and 90/],
 ])('names the fault in %s', async (text, expectedMessage) => {
-  await searchFor(text);
+  await searchLocations(text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });

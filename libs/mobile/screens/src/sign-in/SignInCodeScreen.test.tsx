@@ -24,7 +24,7 @@ async function openCodeEntry(options?) {
 const enterCode = (text) => fillField('Six-digit code', text);
 
 /** Advances the clock as a suspension does, with one timer tick on return. */
-async function suspendFor(seconds) {
+async function suspendApp(seconds) {
   jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
   await advanceTime(1000);
 }
@@ -68,7 +68,7 @@ it('reports a wrong code', async () => {
 
 it('reports an expired code', async () => {
   const { readCode } = await openCodeEntry();
-  await suspendFor(601);
+  await suspendApp(601);
 
   await enterCode(readCode());
 
@@ -85,7 +85,7 @@ it('reports the lock after five wrong codes', async () => {
 it('withdraws the lock notice after 15 minutes', async () => {
   await lockAddress();
 
-  await suspendFor(900);
+  await suspendApp(900);
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -119,7 +119,7 @@ it('sends a new code after the countdown', async () => {
   const firstCode = readCode();
   expect(screen.getByText('Send a new code in 0:30')).toBeOnTheScreen();
 
-  await suspendFor(30);
+  await suspendApp(30);
   await pressButton('Send a new code');
 
   expect(readCode()).not.toBe(firstCode);

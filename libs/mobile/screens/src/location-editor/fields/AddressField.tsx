@@ -39,7 +39,7 @@ export function AddressField(fieldProps: FormFieldProps): ReactElement {
     lookup.resetLookup();
   }
 
-  // An answer fills only an empty field. Beside typed text it becomes a suggestion.
+  // A response fills only an empty field. Beside typed text it becomes a suggestion.
   async function findAddress(): Promise<void> {
     const address = await lookup.findAddress();
     if (address !== null && form.getValues('address').trim() === '') {
