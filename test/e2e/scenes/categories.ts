@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   createEmailAddress,
+  DEMO_DEVICE,
   failStorageWrites,
   openTab,
   pressButton,
@@ -18,7 +19,6 @@ import {
 } from '../support/categorySteps';
 import { signIn, waitForText } from '../support/syncSteps';
 
-const DEMO_DEVICE = { seed: 'demo' } as const;
 const BOOKSHOPS_DEVICE = buildCategoryDevice({ name: 'Bookshops', iconKey: 'book' }, 2);
 const LONG_NAME = 'Wonderful weekend walks with the toddler';
 const LONG_NAME_DEVICE = buildCategoryDevice(

@@ -2,6 +2,7 @@ import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import { FAKE_POSITION } from '@pinfold/test/fakes';
 import type { Page } from '@playwright/test';
 import {
+  DEMO_DEVICE,
   failStorageWrites,
   getButton,
   openTab,
@@ -9,8 +10,6 @@ import {
   restartApp,
   type Scene,
 } from '../support';
-
-const DEMO_DEVICE = { seed: 'demo' } as const;
 
 const LONG_CATEGORY = buildCategory({
   name: 'Where to take visitors on a rainy Sunday',

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   buildCategory,
   buildLocation,
+  DEMO_DEVICE,
   getButton,
   goOffline,
   pressButton,
@@ -13,10 +14,9 @@ import { searchAddresses, searchLocations } from '../support/searchSteps';
 
 const WILLIS_TOWER = { latitude: 41.8789, longitude: -87.636 };
 const settings = { mapCamera: { center: WILLIS_TOWER, zoom: 15 } };
-const DEMO_DEVICE = { seed: 'demo' } as const;
 const HIDDEN_CATEGORY = buildCategory({ isVisibleOnMap: false });
 const LONG_CATEGORY = buildCategory({
-  name: 'Weekend breakfasts worth a long tram ride'.slice(0, 40),
+  name: 'Weekend breakfasts worth a long bus ride',
 });
 const LONG_NAME = 'The little bakery behind the old tram depot, '.repeat(3).slice(0, 120);
 
@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
     setUp: (page) => pressButton(page, LONG_NAME),
   },
   {
-    name: 'map-same-spot',
+    name: 'map-coincident',
     device: {
       locations: ['Skydeck', 'Food hall', 'Dentist', 'Lobby shop'].map((name) =>
         buildLocation({ name, address: '233 S Wacker Dr, Chicago', ...WILLIS_TOWER }),

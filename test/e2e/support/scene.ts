@@ -3,6 +3,8 @@ import type { DeviceOptions } from './device';
 import type { OpenDevice } from './fixtures';
 import { waitForMap } from './mapSteps';
 
+export const DEMO_DEVICE = { seed: 'demo' } as const;
+
 /** One screen in one state, for the screenshots and the accessibility test. */
 export interface Scene {
   /** Unique and in kebab case; it starts the screenshots' file names. */

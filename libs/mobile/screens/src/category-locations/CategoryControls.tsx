@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LOCATING_LABEL } from '../add-menu/captureTexts';
 
 const SORT_OPTIONS: Option<LocationSortOrder>[] = [
   { value: 'name', label: 'Name' },
@@ -54,7 +55,7 @@ export function CategoryControls({
         selectedValue={sortOrder}
         onChange={onSortOrderChange}
       />
-      {isLocating && <Notice tone="primary" glyph={LocateFixed} title="Finding your position…" />}
+      {isLocating && <Notice tone="primary" glyph={LocateFixed} title={LOCATING_LABEL} />}
     </View>
   );
 }

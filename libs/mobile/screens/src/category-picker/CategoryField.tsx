@@ -75,9 +75,11 @@ export function CategoryField({
           onPress={selectNewCategory}
         />
       </View>
-      {proposal?.isSelected && (
+      {proposal && (
         <Text variant="caption" color="textSecondary">
-          Saving adds “{proposal.name}” to your categories.
+          {proposal.isSelected
+            ? `Saving adds “${proposal.name}” to your categories.`
+            : `“${proposal.name}” is your friend’s category. Tap it to add it to yours.`}
         </Text>
       )}
       <CategoryPickerSheet

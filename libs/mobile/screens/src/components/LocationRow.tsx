@@ -1,4 +1,5 @@
 import type { Location } from '@pinfold/domain';
+import { useDisplayCategory } from '@pinfold/features/catalog';
 import { CheckMark, Icon, ListRow } from '@pinfold/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement } from 'react';
@@ -23,7 +24,10 @@ export const LocationRow = memo(function LocationRow({
   onPress,
   onLongPress,
 }: LocationRowProps): ReactElement {
-  const defaultSubtitle = useLocationSubtitle(location);
+  const category = useDisplayCategory(location.categoryId);
+  const positionText = useLocationSubtitle(location);
+  // A default name already contains the address or the coordinates.
+  const defaultSubtitle = location.name.endsWith(positionText) ? category.name : positionText;
   const { fontScale } = useWindowDimensions();
 
   return (

@@ -1,5 +1,12 @@
 import { useCatalogState, useLocation } from '@pinfold/features/catalog';
-import { COLORS_BY_SCHEME, EmptyState, IconButton, spacing, ThemeContext } from '@pinfold/ui';
+import {
+  COLORS_BY_SCHEME,
+  EmptyState,
+  IconButton,
+  spacing,
+  ThemeContext,
+  useScreenLayout,
+} from '@pinfold/ui';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -14,8 +21,9 @@ export function CoverViewerScreen({
   route,
   navigation,
 }: StackScreenProps<'CoverViewer'>): ReactElement {
-  const { top, left } = useSafeAreaInsets();
-  const closePosition = { top: Math.max(top, spacing.sm) + spacing.xs, left: left + spacing.lg };
+  const { topInset } = useScreenLayout();
+  const { left } = useSafeAreaInsets();
+  const closePosition = { top: topInset + spacing.xs, left: left + spacing.lg };
 
   return (
     <ThemeContext value="dark">

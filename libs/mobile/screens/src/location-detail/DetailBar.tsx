@@ -10,7 +10,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../navigation/routes';
 
 interface DetailBarProps {
@@ -22,9 +21,8 @@ interface DetailBarProps {
 export function DetailBar({ locationId, title }: DetailBarProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { gutter } = useScreenLayout();
-  const { top } = useSafeAreaInsets();
-  const padding = { paddingTop: Math.max(top, spacing.sm) + spacing.xs, paddingHorizontal: gutter };
+  const { gutter, topInset } = useScreenLayout();
+  const padding = { paddingTop: topInset + spacing.xs, paddingHorizontal: gutter };
 
   return (
     <View style={[styles.bar, padding, title !== undefined && styles.opaqueBar]}>

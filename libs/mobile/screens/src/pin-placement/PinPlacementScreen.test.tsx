@@ -7,8 +7,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 const MAP_CAMERA = { center: { latitude: 45.5, longitude: 10.25 }, zoom: 12 };
 const NEW_POSITION = { latitude: 45.6, longitude: 10.3 };
 
-async function openPinPlacement(option = /From photo/) {
-  const app = await openAddMenu({ settings: { mapCamera: MAP_CAMERA } });
+async function openPinPlacement(option = /From photo/, mapCamera = MAP_CAMERA) {
+  const app = await openAddMenu({ settings: { mapCamera } });
   app.services.positionProvider.result = new Promise(() => undefined);
   queueImage(app.services);
   await pressButton(option);
@@ -36,6 +36,26 @@ it.each([
   await pressButton('Use this spot');
 
   expect(screen.getByPlaceholderText('Place at 45.600000, 10.300000')).toBeOnTheScreen();
+});
+
+describe('while zoomed out', () => {
+  beforeEach(() => openPinPlacement(/From photo/, { ...MAP_CAMERA, zoom: 2 }));
+
+  it('does not offer to confirm the position', () => {
+    expect(screen.queryByRole('button', { name: 'Use this spot' })).toBeNull();
+  });
+
+  it('zooms in on a pressed position', async () => {
+    await fireEventAsync(getPlacementMap(), 'press', NEW_POSITION);
+
+    expect(getPlacementMap()).toHaveProp('camera', { center: NEW_POSITION, zoom: 5 });
+  });
+
+  it('zooms in on the pin with the button', async () => {
+    await pressButton('Zoom in');
+
+    expect(getPlacementMap()).toHaveProp('camera', { ...MAP_CAMERA, zoom: 5 });
+  });
 });
 
 it('moves to the device position on request', async () => {

@@ -19,7 +19,7 @@ export function PinPlacementScreen({
   const { source, cover } = route.params;
   const { MapView } = useServices();
   const colorScheme = useThemeScheme();
-  const { mapRef, initialCamera, camera, setCamera, movePin } = usePlacementCamera();
+  const { mapRef, initialCamera, camera, isZoomedOut, setCamera, movePin } = usePlacementCamera();
   const [, coverDraft] = useCoverDraft(cover);
   // A library photo is still in the library afterwards, so only a camera picture can be lost.
   const guard = useDiscardGuard(source === 'camera');
@@ -54,7 +54,12 @@ export function PinPlacementScreen({
           onChange={(position) => movePin(position, Math.max(camera.zoom, STREET_ZOOM))}
         />
       </View>
-      <PlacementPanel cover={cover} onConfirm={openEditor} />
+      <PlacementPanel
+        cover={cover}
+        isZoomedOut={isZoomedOut}
+        onZoomIn={() => movePin(camera.center)}
+        onConfirm={openEditor}
+      />
       <DiscardSheet title="Discard this picture?" guard={guard} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   useScreenLayout,
 } from '@pinfold/ui';
 import Move from 'lucide-react-native/icons/move';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,10 +19,17 @@ const TILE_SIZE = 52;
 
 interface PlacementPanelProps {
   cover: CoverFile | null;
+  isZoomedOut: boolean;
+  onZoomIn: () => void;
   onConfirm: () => void;
 }
 
-export function PlacementPanel({ cover, onConfirm }: PlacementPanelProps): ReactElement {
+export function PlacementPanel({
+  cover,
+  isZoomedOut,
+  onZoomIn,
+  onConfirm,
+}: PlacementPanelProps): ReactElement {
   const styles = useStyles();
   const { gutter } = useScreenLayout();
   const { bottom } = useSafeAreaInsets();
@@ -32,7 +40,7 @@ export function PlacementPanel({ cover, onConfirm }: PlacementPanelProps): React
       <RowContent
         isFlush
         title={cover ? 'Where was it taken?' : 'Where is the place?'}
-        subtitle="Move the map, or tap the spot."
+        subtitle={isZoomedOut ? 'Tap the area to get closer.' : 'Move the map, or tap the spot.'}
         leading={
           cover ? (
             <DraftCoverImage cover={cover} style={styles.cover} />
@@ -41,7 +49,11 @@ export function PlacementPanel({ cover, onConfirm }: PlacementPanelProps): React
           )
         }
       />
-      <Button label="Use this spot" onPress={onConfirm} />
+      {isZoomedOut ? (
+        <Button label="Zoom in" glyph={ZoomIn} variant="tonal" onPress={onZoomIn} />
+      ) : (
+        <Button label="Use this spot" onPress={onConfirm} />
+      )}
     </View>
   );
 }

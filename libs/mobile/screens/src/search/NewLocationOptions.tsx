@@ -13,8 +13,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../navigation/routes';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSearchActions } from './useSearchActions';
 
 /** Ordinary search text gives these codes too: "E 14" reads as one coordinate. */
 const SEARCH_TEXT_ERROR_CODES: CoordinateErrorCode[] = ['empty', 'unrecognized', 'incompletePair'];
@@ -32,7 +32,8 @@ interface NewLocationOptionsProps {
 
 /** What follows the saved locations: the ways in which `query` can become a new one. */
 export function NewLocationOptions({ query, hasResults }: NewLocationOptionsProps): ReactElement {
-  const navigation = useAppNavigation();
+  const { addLocation, searchAddresses } = useSearchActions(query);
+  const { fontScale } = useWindowDimensions();
   const coordinateFormat = useSetting('coordinateFormat');
   const parsed = parseCoordinatePair(query);
   const coordinateError = hasResults ? null : getCoordinateError(parsed);
@@ -52,11 +53,7 @@ export function NewLocationOptions({ query, hasResults }: NewLocationOptionsProp
             title="Add a place here"
             subtitle={formatCoordinates(parsed.coordinates, coordinateFormat)}
             leading={<IconTile glyph={Crosshair} />}
-            onPress={() =>
-              navigation.navigate('LocationEditor', {
-                draft: { ...parsed.coordinates, source: 'coordinates' },
-              })
-            }
+            onPress={() => addLocation(parsed.coordinates)}
           />
         )}
         <ListRow
@@ -65,9 +62,9 @@ export function NewLocationOptions({ query, hasResults }: NewLocationOptionsProp
               ? 'Search addresses'
               : `Search addresses for “${cleanSingleLineText(query)}”`
           }
-          maxLineCount={2}
+          maxLineCount={Math.round(2 * fontScale)}
           leading={<IconTile glyph={Globe} />}
-          onPress={() => navigation.navigate('AddressSearch', { query })}
+          onPress={searchAddresses}
         />
       </Card>
     </>

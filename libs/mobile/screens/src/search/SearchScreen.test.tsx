@@ -1,6 +1,6 @@
 import { buildLocation } from '@pinfold/test/builders';
 import { pressButton, renderApp } from '@pinfold/test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 const LOCATIONS = [
   buildLocation({ name: 'Harbour Café' }),
@@ -38,6 +38,12 @@ it('quotes the note that matched', async () => {
   await searchLocations('harb');
 
   expect(screen.getByText('Note: two streets up from the harbour')).toBeOnTheScreen();
+});
+
+it('shows the category under a name that contains the address', async () => {
+  await searchLocations('', [buildLocation({ name: '1 Quay Street', address: '1 Quay Street' })]);
+
+  expect(screen.getByRole('button', { name: /1 Quay Street/ })).toHaveTextContent(/Uncategorised/);
 });
 
 it('says so when nothing matches', async () => {
@@ -92,4 +98,29 @@ it.each([
   await searchLocations(text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+describe('the Search key', () => {
+  async function submitQuery(query) {
+    await searchLocations(query);
+    await fireEventAsync(screen.getByRole('searchbox'), 'submitEditing');
+  }
+
+  it('opens the editor for coordinates', async () => {
+    await submitQuery('45.5, 10.25');
+
+    expect(screen.getByPlaceholderText('Place at 45.500000, 10.250000')).toBeOnTheScreen();
+  });
+
+  it('opens address search when no location matches', async () => {
+    await submitQuery('navy pier');
+
+    expect(screen.getByPlaceholderText('Address or landmark')).toHaveDisplayValue('navy pier');
+  });
+
+  it('stays on the results when a location matches', async () => {
+    await submitQuery('cafe');
+
+    expect(screen.getByRole('button', { name: /Harbour Café/ })).toBeOnTheScreen();
+  });
 });

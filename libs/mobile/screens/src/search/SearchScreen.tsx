@@ -4,9 +4,11 @@ import { useShowMap } from '../navigation/useShowMap';
 import { SearchBar } from './SearchBar';
 import { SEARCH_LABEL } from './searchLabel';
 import { SearchResults } from './SearchResults';
+import { useSearchActions } from './useSearchActions';
 
 export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
+  const { submitQuery } = useSearchActions(query.trim());
   const { gutter } = useScreenLayout();
   const showMap = useShowMap();
 
@@ -18,6 +20,7 @@ export function SearchScreen(): ReactElement {
         placeholder="Places or addresses"
         query={query}
         onQueryChange={setQuery}
+        onSubmitEditing={submitQuery}
       />
       <KeyboardPadding>
         <SearchResults query={query.trim()} gutter={gutter} onTargetSelect={showMap} />

@@ -18,6 +18,7 @@ export function SharePreview({ locations }: { locations: readonly Location[] }):
 
   return (
     <>
+      <ShareNotices share={share} />
       <View style={styles.rows}>
         {locations.slice(0, MAX_ROW_COUNT).map((location) => (
           <SharedLocationRow key={location.id} location={location} />
@@ -29,7 +30,6 @@ export function SharePreview({ locations }: { locations: readonly Location[] }):
         )}
       </View>
       <MailContents locations={locations} share={share} />
-      <ShareNotices share={share} />
     </>
   );
 }
@@ -47,6 +47,6 @@ function SharedLocationRow({ location }: { location: Location }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { marginTop: -spacing.lg },
+  rows: { marginTop: -spacing.sm },
   unlistedCount: { paddingBottom: spacing.sm },
 });

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles } from '../theme';
+import { useScreenLayout } from './useScreenLayout';
 
 /** The root of a screen: its background, below the status bar. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { topInset } = useScreenLayout();
 
-  return <View style={[styles.screen, { paddingTop: Math.max(top, spacing.sm) }]}>{children}</View>;
+  return <View style={[styles.screen, { paddingTop: topInset }]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Dimensions,
   Keyboard,
@@ -6,6 +6,7 @@ import {
   Platform,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -44,6 +45,7 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useReducedMotion() ? 1 : durations.medium;
+  const [isOpening, setIsOpening] = useState(false);
   const pendingAction = useRef<(() => void) | undefined>(undefined);
   const isScreenFocused = useContext(ScreenFocusContext);
   const { canOpen, acquireLock, releaseLock } = useSheetLock(isScreenFocused);
@@ -60,6 +62,7 @@ export function Sheet({
   }
 
   function handleOpening(): void {
+    setIsOpening(true);
     acquireLock();
     Keyboard.dismiss();
   }
@@ -85,8 +88,15 @@ export function Sheet({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
       backdropOpacity={0.45}
+      // The default backdrop reads `element.ref`, which React 19 reports as an error.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+      }
       deviceWidth={width}
       // Before Android 15 the window excludes the system bars, which the backdrop must cover.
       deviceHeight={Math.max(height, Dimensions.get('screen').height)}
@@ -97,7 +107,7 @@ export function Sheet({
       hideModalContentWhileAnimating
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
+      onModalShow={() => setIsOpening(false)}
       onModalWillShow={handleOpening}
       style={styles.modal}
       {...dismissalHandler}
@@ -115,6 +125,8 @@ export function Sheet({
           {children(closeSheet)}
         </SheetPanel>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap, which would press a control that slides past. */}
+      {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
 }
