@@ -128,6 +128,15 @@ test('a denied camera is disabled until the system settings grant it', async ({ 
   await expect(getButton(page, /^Camera/)).toBeEnabled();
 });
 
+test('Camera explains a denied location permission', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: { location: 'blocked' } });
+
+  await addFromImage(page, 'Camera', await writePhoto(page));
+
+  await expect(page.getByRole('heading', { name: 'Location access is off' })).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+});
+
 test('dragging the pin changes the coordinates', async ({ openDevice }) => {
   const page = await openDevice({ settings: SETTINGS });
   await longPressMap(page);

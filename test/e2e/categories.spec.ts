@@ -60,6 +60,29 @@ test('a pin shows the icon and the color of a new category', async ({ openDevice
   await expect(pin.locator(`path[d="${mountainPath}"]`)).toBeVisible();
 });
 
+test('a category row has the icon and the color of its pins', async ({ openDevice }) => {
+  const page = await openDevice(
+    buildCategoryDevice({ name: 'Viewpoints', iconKey: 'mountain', colorHex: '#2E9447' }, 1),
+  );
+  const iconPath = await getButton(page, 'Place 1').locator('path').last().getAttribute('d');
+
+  await openTab(page, 'Categories');
+
+  const icon = getCategoryRow(page, 'Viewpoints').locator(`path[d="${iconPath}"]`);
+  const tile = icon.locator('xpath=ancestor::div[contains(@style, "background-color")][1]');
+  await expect(tile).toHaveCSS('background-color', 'rgb(46, 148, 71)');
+});
+
+test('Detail names the category of its location', async ({ openDevice }) => {
+  const page = await openDevice(buildCategoryDevice({ name: 'Viewpoints' }, 1));
+  await openTab(page, 'Last Added');
+
+  await pressButton(page, /^Place 1/);
+
+  await getButton(page, 'Delete place').waitFor();
+  await expect(page.getByText('Viewpoints').filter({ visible: true })).toHaveCount(1);
+});
+
 test('hiding a category removes its pins but keeps its rows in Last Added', async ({
   openDevice,
 }) => {

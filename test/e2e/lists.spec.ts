@@ -1,4 +1,4 @@
-import { buildLocation } from '@pinfold/test/builders';
+import { buildCategory, buildLocation } from '@pinfold/test/builders';
 import { expect, getButton, openTab, pressButton, restartApp, test } from './support';
 
 async function toggleFavorite(page) {
@@ -27,6 +27,18 @@ test('a location leaves Favourites when it is toggled off', async ({ openDevice 
   await toggleFavorite(page);
 
   await expect(page.getByRole('heading', { name: 'No favourites yet' })).toBeVisible();
+});
+
+test('Favourites lists a location whose category is hidden on the map', async ({ openDevice }) => {
+  const category = buildCategory({ isVisibleOnMap: false });
+  const page = await openDevice({
+    categories: [category],
+    locations: [buildLocation({ name: 'Kiosk', isFavorite: true, categoryId: category.id })],
+  });
+
+  await openTab(page, 'Favourites');
+
+  await expect(getButton(page, /^Kiosk/)).toBeVisible();
 });
 
 test('the last of 1,000 rows can be scrolled to', async ({ openDevice }) => {

@@ -134,6 +134,8 @@ test('a search result’s pin is clear of its card on a small phone', async ({ o
   await searchLocations(page, 'kiosk');
   await pressButton(page, /^Kiosk/);
 
+  await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+  // A trial click fails if another element covers the pin.
   await getButton(page, name).click({ trial: true });
 });
 
@@ -145,6 +147,16 @@ test('a tablet searches beside the map', async ({ openDevice }) => {
   await pressButton(page, /^Kiosk/);
 
   await expect(getButton(page, 'Kiosk')).toBeInViewport({ ratio: 1 });
+});
+
+test('an address result shows its title, subtitle and coordinates', async ({ openDevice }) => {
+  const page = await openDevice();
+
+  await searchAddresses(page, 'millennium');
+
+  await expect(getButton(page, /^Millennium Park/)).toHaveAccessibleName(
+    /^Millennium Park 201 East Randolph Street, .* 41\.882600, -87\.622500$/,
+  );
 });
 
 test('an address from the server opens the editor filled in', async ({ openDevice }) => {
