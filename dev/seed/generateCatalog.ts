@@ -7,10 +7,8 @@ import {
 } from '@pinfold/domain';
 import { buildCategory, buildLocation } from '../../test/builders/records';
 import { createRandom, type Random } from './random';
-import { CATEGORY_NAMES, CHICAGO, NOTES, WORLD_CITIES } from './vocabulary';
+import { CHICAGO, ICON_KEY_BY_CATEGORY_NAME, NOTES, WORLD_CITIES } from './vocabulary';
 
-const ICON_KEYS =
-  'coffee mountain restaurant sailboat museum book beer park music shopping bed'.split(' ');
 const NEWEST_TIME_MS = Date.UTC(2025, 5, 1);
 const TIME_SPAN_MS = 3 * 365 * 24 * 3600 * 1000;
 const CITY_RADIUS_DEGREES = 0.07;
@@ -50,12 +48,12 @@ export function generateCatalog(
   seed = 1,
 ): { categories: Category[]; locations: Location[] } {
   const random = createRandom(seed);
-  const categories = CATEGORY_NAMES.map((name, sortOrder) =>
+  const categories = Object.entries(ICON_KEY_BY_CATEGORY_NAME).map(([name, iconKey], sortOrder) =>
     buildCategory({
       id: random.createId(),
       name,
       sortOrder,
-      iconKey: random.pickItem(ICON_KEYS),
+      iconKey,
       colorHex: random.pickItem(CATEGORY_COLORS).colorHex,
     }),
   );
