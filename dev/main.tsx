@@ -7,7 +7,7 @@ import { readLaunchOptions, type LaunchOptions } from './device/launchOptions';
 import { openBrowserServices } from './device/openBrowserServices';
 import { SafeAreaProvider } from './device/SafeAreaProvider';
 import { SystemOverlay } from './device/SystemOverlay';
-import { isDesktopWindow, Workbench } from './panel/Workbench';
+import { DesktopPreview, isDesktopWindow } from './panel/DesktopPreview';
 import { seedDevice } from './seed/seedDevice';
 
 async function startApp(launchOptions: LaunchOptions): Promise<ReactElement> {
@@ -31,7 +31,7 @@ const launchOptions = readLaunchOptions();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   isDesktopWindow() ? (
-    <Workbench appUrl={launchUrl} deviceName={launchOptions.deviceName} />
+    <DesktopPreview appUrl={launchUrl} deviceName={launchOptions.deviceName} />
   ) : (
     await startApp(launchOptions)
   ),

@@ -31,7 +31,7 @@ body,
 }
 
 /* A phone has no focus ring around text fields, and its scroll bars take no space. */
-#root:not(:has(.workbench)) :is(input, textarea) {
+#root:not(:has(.desktop-preview)) :is(input, textarea) {
   outline: none;
 }
 * {
@@ -93,7 +93,7 @@ body,
   color: inherit;
 }
 
-.workbench {
+.desktop-preview {
   display: flex;
   height: 100%;
   align-items: center;
@@ -102,19 +102,19 @@ body,
   background: #d5d6d1;
   color: #16211d;
 }
-.workbench iframe {
+.desktop-preview iframe {
   width: 390px;
   height: min(844px, 100% - 32px);
   border: 0;
   border-radius: 36px;
   box-shadow: 0 12px 40px #0003;
 }
-.workbench aside {
+.desktop-preview aside {
   width: 320px;
   max-height: 100%;
   overflow-y: auto;
 }
-.workbench fieldset {
+.desktop-preview fieldset {
   display: grid;
   gap: 8px;
   min-width: 0;

@@ -1,3 +1,4 @@
+import { sizes } from '@pinfold/ui';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -11,7 +12,7 @@ const PHONE_INSETS = { top: 50, bottom: 26, left: 0, right: 0 };
 const TABLET_INSETS = { top: 24, bottom: 20, left: 0, right: 0 };
 
 function getInsets(windowWidth: number): EdgeInsets {
-  if (windowWidth >= 700) {
+  if (windowWidth >= sizes.tabletMinWidth) {
     return TABLET_INSETS;
   }
   return windowWidth > 375 ? PHONE_INSETS : SMALL_PHONE_INSETS;

@@ -25,11 +25,11 @@ function chooseImageFile(): Promise<TemporaryImage | null> {
 
 export function drawJpeg(
   { width, height, jpegQuality }: { width: number; height: number; jpegQuality: number },
-  draw: (context: CanvasRenderingContext2D) => void,
+  drawContent: (context: CanvasRenderingContext2D) => void,
 ): ResizedImage {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   // `willReadFrequently` keeps the canvas off the GPU, which is slow where it is emulated.
-  draw(canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D);
+  drawContent(canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D);
   // `toBlob` waits for an idle period, which takes seconds on a busy machine.
   const [, base64 = ''] = canvas.toDataURL('image/jpeg', jpegQuality).split(',');
   const blob = new Blob([toUint8Array(base64).slice()], { type: 'image/jpeg' });

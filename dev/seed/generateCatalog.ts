@@ -21,7 +21,7 @@ function generateLocation(random: Random, categories: Category[]): Location {
   const getOffset = (): number => (getFraction() - getFraction()) * CITY_RADIUS_DEGREES;
   // Earlier categories are fuller: the first gets a tenth of the locations.
   const likelyCategories = categories.slice(0, 1 + getInteger(categories.length));
-  const keepSometimes = (probability: number, value: string): string | null =>
+  const sampleValue = (probability: number, value: string): string | null =>
     getFraction() < probability ? value : null;
 
   return buildLocation({
@@ -31,11 +31,11 @@ function generateLocation(random: Random, categories: Category[]): Location {
       latitude: city.latitude + getOffset(),
       longitude: city.longitude + getOffset(),
     }),
-    address: keepSometimes(0.85, `${1 + getInteger(2400)} ${pickItem(city.streets)}, ${city.name}`),
-    categoryId: keepSometimes(0.92, pickItem(likelyCategories).id),
-    homepage: keepSometimes(0.3, `https://place-${getInteger(100_000)}.example`),
-    phone: keepSometimes(0.25, `+1 312 555 0${100 + getInteger(100)}`),
-    infoText: keepSometimes(0.5, `${pickItem(NOTES)} ${pickItem(NOTES)}`),
+    address: sampleValue(0.85, `${1 + getInteger(2400)} ${pickItem(city.streets)}, ${city.name}`),
+    categoryId: sampleValue(0.92, pickItem(likelyCategories).id),
+    homepage: sampleValue(0.3, `https://place-${getInteger(100_000)}.example`),
+    phone: sampleValue(0.25, `+1 312 555 0${100 + getInteger(100)}`),
+    infoText: sampleValue(0.5, `${pickItem(NOTES)} ${pickItem(NOTES)}`),
     isFavorite: getFraction() < 0.15,
     createdAt,
     updatedAt: createdAt,

@@ -28,9 +28,12 @@ async function storeCover(
   coverName: CoverName,
 ): Promise<Photo> {
   const id = deriveUuid(locationId, deriveUuid.URL);
-  const draw = (context: CanvasRenderingContext2D): void => drawCover(context, coverName);
-  const { uri, ...dimensions } = drawJpeg({ width: 1000, height: 750, jpegQuality: 0.85 }, draw);
-  const thumbnail = drawJpeg({ width: 360, height: 270, jpegQuality: 0.85 }, draw);
+  const drawContent = (context: CanvasRenderingContext2D): void => drawCover(context, coverName);
+  const { uri, ...dimensions } = drawJpeg(
+    { width: 1000, height: 750, jpegQuality: 0.85 },
+    drawContent,
+  );
+  const thumbnail = drawJpeg({ width: 360, height: 270, jpegQuality: 0.85 }, drawContent);
   await photoFiles.moveTemporaryFile(uri, getCoverFileName(id));
   await photoFiles.moveTemporaryFile(thumbnail.uri, getThumbnailFileName(id));
   return buildPhoto({ id, locationId, ...dimensions });

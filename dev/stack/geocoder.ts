@@ -16,6 +16,7 @@ interface Address {
 
 const CHICAGO = { city: 'Chicago', state: 'Illinois', country: 'United States' };
 
+// One address a line reads as a table.
 // prettier-ignore
 const ADDRESSES: Address[] = [
   { name: 'Millennium Park', housenumber: '201', street: 'East Randolph Street', latitude: 41.8826, longitude: -87.6225, ...CHICAGO },

@@ -28,13 +28,13 @@ function Checkbox({ label, onChange }: CheckboxProps): ReactElement {
   );
 }
 
-interface WorkbenchProps {
+interface DesktopPreviewProps {
   appUrl: string;
   deviceName: string;
 }
 
 /** The app is in an iframe because react-native-web's Modal and Dimensions use the whole window. */
-export function Workbench({ appUrl, deviceName }: WorkbenchProps): ReactElement {
+export function DesktopPreview({ appUrl, deviceName }: DesktopPreviewProps): ReactElement {
   const iframe = useRef<HTMLIFrameElement>(null);
   // Each load creates new stand-ins, so the controls are reset with it.
   const [loadCount, setLoadCount] = useState(0);
@@ -56,7 +56,7 @@ export function Workbench({ appUrl, deviceName }: WorkbenchProps): ReactElement 
   }
 
   return (
-    <main className="workbench">
+    <main className="desktop-preview">
       <iframe
         ref={iframe}
         title="Pinfold"
