@@ -7,7 +7,7 @@ import { createTextSchema } from './textSchema';
 export type CategoryFormValues = Pick<CategoryFields, 'name' | 'iconKey' | 'colorHex'>;
 
 /** The form in which category names are compared. The server uses the same one. */
-export function foldCategoryName(name: string): string {
+function foldCategoryName(name: string): string {
   return name.trim().normalize('NFKC').toLowerCase();
 }
 

@@ -8,7 +8,7 @@ const BLOCK_ZOOM = 17;
 /** The deepest zoom that every map provider reaches. */
 export const MAX_ZOOM = 19;
 
-/** The camera at which a cluster's `positions` come apart; null if they are on the same spot. */
+/** The camera at which a cluster's `positions` separate; null if they coincide. */
 export function getExpansionCamera(
   positions: readonly Coordinates[],
   currentZoom: number,

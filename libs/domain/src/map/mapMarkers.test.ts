@@ -11,14 +11,14 @@ const VIEWPORT = {
   height: 760,
 };
 
-function clusterInView(locations) {
+function clusterVisibleLocations(locations) {
   return clusterLocations(locations, getIndexArea(VIEWPORT));
 }
 
 describe('selectMarkerClusters', () => {
   const distance = fc.noBias(fc.integer({ min: -800, max: 800 }));
   const offsets = fc.sample(fc.record({ x: distance, y: distance }), { seed: 1, numRuns: 10_000 });
-  const denseClusters = clusterInView(
+  const denseClusters = clusterVisibleLocations(
     offsets.map((offset) => buildLocation(panCamera(VIEWPORT, offset).center)),
   );
 
@@ -44,7 +44,11 @@ describe('selectMarkerClusters', () => {
   it('takes the selected location out of its cluster', () => {
     const [first, second, third] = ['a', 'b', 'c'].map((id) => buildLocation({ id }));
 
-    const clusters = selectMarkerClusters(clusterInView([first, second, third]), VIEWPORT, first);
+    const clusters = selectMarkerClusters(
+      clusterVisibleLocations([first, second, third]),
+      VIEWPORT,
+      first,
+    );
 
     expect(clusters.map(({ locations }) => locations)).toEqual([[first], [second, third]]);
   });

@@ -107,17 +107,17 @@ it('omits a homepage that cannot fit', () => {
 });
 
 it('stays within the limit with the longest host and six bytes for every character', () => {
-  const fill = (length: number) => '\u0001'.repeat(length);
+  const buildControlText = (length: number) => '\u0001'.repeat(length);
   const location = {
-    name: fill(MAX_LENGTHS.locationName),
+    name: buildControlText(MAX_LENGTHS.locationName),
     latitude: -89.999999,
     longitude: -179.999999,
-    address: fill(MAX_LENGTHS.address),
-    homepage: fill(MAX_LENGTHS.homepage),
+    address: buildControlText(MAX_LENGTHS.address),
+    homepage: buildControlText(MAX_LENGTHS.homepage),
     phone: '1'.repeat(MAX_LENGTHS.phone),
-    email: fill(MAX_LENGTHS.email),
-    infoText: fill(MAX_LENGTHS.infoText),
-    categoryName: fill(MAX_LENGTHS.categoryName),
+    email: buildControlText(MAX_LENGTHS.email),
+    infoText: buildControlText(MAX_LENGTHS.infoText),
+    categoryName: buildControlText(MAX_LENGTHS.categoryName),
   };
 
   const { url } = buildImportLink(`https://${'a'.repeat(253)}`, location);

@@ -39,7 +39,7 @@ interface Section {
   attachment: Attachment | null;
 }
 
-function joinPresent(parts: (string | null)[], separator: string): string {
+function joinNonEmptyParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
@@ -61,8 +61,8 @@ function formatSection(
     ['Get directions:', buildRouteUrl(location)],
     ['Save it in Pinfold:', importLink.url],
   ];
-  return joinPresent(
-    paragraphs.map((lines) => joinPresent(lines, '\n')),
+  return joinNonEmptyParts(
+    paragraphs.map((lines) => joinNonEmptyParts(lines, '\n')),
     '\n\n',
   );
 }

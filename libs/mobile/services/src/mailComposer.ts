@@ -13,6 +13,6 @@ export interface MailDraft {
 }
 
 export interface MailComposer {
-  /** Opens the composer, or the system share sheet without a mail account. Cancelling resolves. */
+  /** Opens the composer, or the system share sheet without a mail account. Canceling resolves. */
   composeMail: (draft: MailDraft) => Promise<void>;
 }

@@ -94,7 +94,9 @@ export function openAccount({
     store.setState({ status: 'signedOut' }, true);
   }
 
-  async function signOutAfter(sendRequest: (api: AccountApi) => Promise<void>): Promise<void> {
+  async function signOutAfterRequest(
+    sendRequest: (api: AccountApi) => Promise<void>,
+  ): Promise<void> {
     const state = store.getState();
     if (state.status !== 'signedIn') {
       throw new Error(`an account request requires status "signedIn", got "${state.status}"`);
@@ -111,7 +113,7 @@ export function openAccount({
   }
 
   async function deleteAccount(): Promise<void> {
-    await signOutAfter((api) => api.deleteAccount());
+    await signOutAfterRequest((api) => api.deleteAccount());
     // If storage is full, the next sign-in relinks the catalog.
     tryWrite(() => linkCatalog(null));
   }
@@ -121,7 +123,7 @@ export function openAccount({
     loadSession,
     signIn,
     signOut,
-    signOutEverywhere: () => signOutAfter((api) => api.revokeToken()),
+    signOutEverywhere: () => signOutAfterRequest((api) => api.revokeToken()),
     deleteAccount,
   };
 }

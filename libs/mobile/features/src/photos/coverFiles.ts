@@ -27,7 +27,7 @@ export function createCoverFiles(
     ]);
   }
 
-  async function writeBothOrNone<Result>(
+  async function writeFilesOrRollBack<Result>(
     photoId: string,
     writeFiles: () => Promise<Result>,
   ): Promise<Result> {
@@ -58,7 +58,7 @@ export function createCoverFiles(
 
   function createCover(image: TemporaryImage): Promise<CoverFile> {
     const id = createId();
-    return writeBothOrNone(id, async () => {
+    return writeFilesOrRollBack(id, async () => {
       const size = await storeResizedImage(image.uri, COVER_OPTIONS, getCoverFileName(id));
       await createThumbnail(id);
       return { id, ...size };
@@ -66,7 +66,7 @@ export function createCoverFiles(
   }
 
   function writeCover(photoId: string, jpegBytes: Uint8Array): Promise<void> {
-    return writeBothOrNone(photoId, async () => {
+    return writeFilesOrRollBack(photoId, async () => {
       await photoFiles.writeBytes(getCoverFileName(photoId), jpegBytes);
       await createThumbnail(photoId);
     });
@@ -74,7 +74,7 @@ export function createCoverFiles(
 
   function copyCover({ id: sourceId, width, height, byteSize }: CoverFile): Promise<CoverFile> {
     const id = createId();
-    return writeBothOrNone(id, async () => {
+    return writeFilesOrRollBack(id, async () => {
       await photoFiles.copyFile(getCoverFileName(sourceId), getCoverFileName(id));
       await photoFiles.copyFile(getThumbnailFileName(sourceId), getThumbnailFileName(id));
       return { id, width, height, byteSize };

@@ -27,7 +27,7 @@ export function startSyncSession(
   const startUploads = createSyncTask(context, 'photoUpload', () => uploadPhotos(context));
   const startRecordSync = createSyncTask(context, 'recordSync', () => syncRecords(context));
 
-  function startIfOnline(startTask: StartTask): void {
+  function startTaskIfOnline(startTask: StartTask): void {
     if (services.network.getState().isOnline) {
       void startTask();
     }
@@ -39,8 +39,10 @@ export function startSyncSession(
       photoTransfers = Promise.all([startUploads(), startDownloads()]);
     }
   });
-  const stopTriggers = watchTriggers(context, session.token, () => startIfOnline(startRecordSync));
-  startIfOnline(startRecordSync);
+  const stopTriggers = watchTriggers(context, session.token, () =>
+    startTaskIfOnline(startRecordSync),
+  );
+  startTaskIfOnline(startRecordSync);
 
   // It ignores the network monitor, which can be wrong behind a VPN.
   async function syncNow(): Promise<void> {
@@ -55,5 +57,5 @@ export function startSyncSession(
     abortController.abort();
   }
 
-  return { syncNow, downloadRequestedCovers: () => startIfOnline(startDownloads), stop };
+  return { syncNow, downloadRequestedCovers: () => startTaskIfOnline(startDownloads), stop };
 }

@@ -119,7 +119,7 @@ describe('clusters', () => {
     expect(queryButton('Kiosk')).toBeOnTheScreen();
   });
 
-  it('lists locations on the same spot, each leading to its card', async () => {
+  it('lists coincident locations, each leading to its card', async () => {
     await renderMap({ locations: [CAFE, buildLocation({ name: 'Kiosk' })] });
 
     await pressButton('Group of 2 places');

@@ -52,14 +52,14 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
     }
   }, [target, showTarget, navigation]);
 
-  function startLocation(draft: LocationDraft): void {
+  function openLocationDraft(draft: LocationDraft): void {
     selection.clearSelection();
     openDraft(draft);
   }
 
   function handleLongPress(coordinates: Coordinates): void {
     haptics.playLightImpact();
-    startLocation({ ...coordinates, source: 'longPress' });
+    openLocationDraft({ ...coordinates, source: 'longPress' });
   }
 
   function handlePositionFound(position: Coordinates): void {
@@ -71,7 +71,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): ReactEl
   const card = selection.hasCard && (
     <SelectionCard
       selection={selection}
-      onDraftOpen={startLocation}
+      onDraftOpen={openLocationDraft}
       onLayout={layout.onCardLayout}
     />
   );

@@ -65,11 +65,11 @@ export function useMapActions(
       clearSelection();
       moveCamera(expansionCamera);
     } else {
-      setSelection({ kind: 'spot', locationIds: new Set(locations.map(({ id }) => id)) });
+      setSelection({ kind: 'coincident', locationIds: new Set(locations.map(({ id }) => id)) });
     }
   });
 
-  const keepClearOfCard = useStableCallback((position: Coordinates) => {
+  const revealAboveCard = useStableCallback((position: Coordinates) => {
     const revealingCamera = revealPosition(camera, position, frameWithCard);
     if (revealingCamera) {
       moveCamera(revealingCamera);
@@ -77,15 +77,15 @@ export function useMapActions(
   });
   const { latitude, longitude } =
     selection.location ??
-    selection.spotLocations?.[0] ??
+    selection.coincidentLocations?.[0] ??
     selection.pointOfInterest?.coordinates ??
     {};
 
   useEffect(() => {
     if (latitude !== undefined && longitude !== undefined) {
-      keepClearOfCard({ latitude, longitude });
+      revealAboveCard({ latitude, longitude });
     }
-  }, [latitude, longitude, frameWithCard.topInset, frameWithCard.bottomInset, keepClearOfCard]);
+  }, [latitude, longitude, frameWithCard.topInset, frameWithCard.bottomInset, revealAboveCard]);
 
   return { showTarget, showPosition, openCluster };
 }

@@ -68,7 +68,7 @@ it('moves a pressed pin above its card', async () => {
   expect(getScreenOffset(getMap().props.camera, position).y).toBeLessThan(100);
 });
 
-it('gives a targeted location its own pin beside others on the same spot', async () => {
+it('gives a targeted location its own pin beside coincident ones', async () => {
   await renderApp({
     locations: ['Kiosk', 'Bakery', 'Bar'].map((name) => buildLocation({ name, ...LISBON })),
     settings: { mapCamera: KYOTO_CAMERA },

@@ -10,7 +10,7 @@ import type { MapTarget } from '../navigation/routes';
 
 type Selection =
   | MapTarget
-  | { kind: 'spot'; locationIds: ReadonlySet<string> }
+  | { kind: 'coincident'; locationIds: ReadonlySet<string> }
   | { kind: 'pointOfInterest'; pointOfInterest: PointOfInterest };
 
 /** What is selected, as it is in the catalog now. */
@@ -19,7 +19,7 @@ export interface SelectedRecords {
   /** The category that the map was fitted to, or that of `location`. */
   category?: DisplayCategory;
   /** Two or more locations that no zoom separates. */
-  spotLocations?: readonly Location[];
+  coincidentLocations?: readonly Location[];
   pointOfInterest?: PointOfInterest;
 }
 
@@ -41,11 +41,11 @@ function resolveSelection(selection: Selection, catalog: MapCatalog): SelectedRe
     }
     case 'category':
       return { category: categoriesById.get(selection.categoryId) };
-    case 'spot': {
-      const spotLocations = catalog.visibleLocations.filter(({ id }) =>
+    case 'coincident': {
+      const coincidentLocations = catalog.visibleLocations.filter(({ id }) =>
         selection.locationIds.has(id),
       );
-      return spotLocations.length > 1 ? { spotLocations } : {};
+      return coincidentLocations.length > 1 ? { coincidentLocations } : {};
     }
     case 'pointOfInterest':
       return { pointOfInterest: selection.pointOfInterest };
@@ -69,6 +69,8 @@ export function useMapSelection(catalog: MapCatalog): MapSelection {
     clearSelection();
   }
 
-  const hasCard = Boolean(records.location ?? records.spotLocations ?? records.pointOfInterest);
+  const hasCard = Boolean(
+    records.location ?? records.coincidentLocations ?? records.pointOfInterest,
+  );
   return { ...records, hasCard, setSelection, clearSelection };
 }

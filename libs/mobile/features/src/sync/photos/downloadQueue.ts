@@ -4,7 +4,7 @@ import { selectLocationsByCoverId } from '../selectors';
 import type { SyncContext } from '../SyncContext';
 import { transferInBatches, type BatchOptions } from '../transfers/transferInBatches';
 import { downloadPhoto } from './downloadPhoto';
-import { forgetMissingFiles } from './forgetMissingFiles';
+import { clearMissingLocalUris } from './clearMissingLocalUris';
 import { ignoreNotFound } from './ignoreNotFound';
 
 // Android runs five requests to a host at once. Three downloads and an upload leave one for records.
@@ -67,7 +67,7 @@ export function createDownloadQueue(context: SyncContext): () => Promise<void> {
 
   return async function downloadPhotos() {
     if (!hasCheckedFiles) {
-      await forgetMissingFiles(context);
+      await clearMissingLocalUris(context);
       hasCheckedFiles = true;
     }
     for (let ids = selectBatch(); ids.length > 0; ids = selectBatch()) {

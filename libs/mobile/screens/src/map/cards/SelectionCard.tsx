@@ -6,7 +6,7 @@ import type { LocationDraft } from '../../navigation/routes';
 import type { MapSelection } from '../useMapSelection';
 import { LocationPreview } from './LocationPreview';
 import { PointOfInterestPreview } from './PointOfInterestPreview';
-import { SpotList } from './SpotList';
+import { CoincidentLocationList } from './CoincidentLocationList';
 
 interface SelectionCardProps extends Pick<ViewProps, 'onLayout'> {
   selection: MapSelection;
@@ -14,7 +14,7 @@ interface SelectionCardProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function SelectionCard({
-  selection: { location, spotLocations, pointOfInterest, setSelection, clearSelection },
+  selection: { location, coincidentLocations, pointOfInterest, setSelection, clearSelection },
   onDraftOpen,
   onLayout,
 }: SelectionCardProps): ReactElement {
@@ -24,9 +24,9 @@ export function SelectionCard({
     <View onLayout={onLayout} onAccessibilityEscape={clearSelection} style={styles.frame}>
       <Animated.View entering={FadeInDown.duration(durations.medium)} style={styles.card}>
         {location && <LocationPreview location={location} />}
-        {spotLocations && (
-          <SpotList
-            locations={spotLocations}
+        {coincidentLocations && (
+          <CoincidentLocationList
+            locations={coincidentLocations}
             onLocationPress={(locationId) => setSelection({ kind: 'location', locationId })}
             onClose={clearSelection}
           />

@@ -9,14 +9,18 @@ import { CloseButton } from './CloseButton';
 
 const MAX_HEIGHT_FRACTION = 0.31;
 
-interface SpotListProps {
+interface CoincidentLocationListProps {
   locations: readonly Location[];
   onLocationPress: (locationId: string) => void;
   onClose: () => void;
 }
 
 /** The locations of a cluster that no zoom separates. */
-export function SpotList({ locations, onLocationPress, onClose }: SpotListProps): ReactElement {
+export function CoincidentLocationList({
+  locations,
+  onLocationPress,
+  onClose,
+}: CoincidentLocationListProps): ReactElement {
   const { height } = useSafeAreaFrame();
   const sortedLocations = useMemo(() => sortByName(locations), [locations]);
   const title = `${formatCount(locations.length, 'place')} here`;

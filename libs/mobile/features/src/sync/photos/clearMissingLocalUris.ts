@@ -2,7 +2,7 @@ import type { SyncContext } from '../SyncContext';
 import { commitUpdate } from '../transfers/commitUpdate';
 
 /** Android's cloud backup restores the catalog without its files, which must download again. */
-export async function forgetMissingFiles(context: SyncContext): Promise<void> {
+export async function clearMissingLocalUris(context: SyncContext): Promise<void> {
   const { photos } = context.catalog.store.getState();
   const fileNames = new Set(await context.services.photoFiles.listFileNames());
   const photosWithoutFile = [...photos.values()].filter(
