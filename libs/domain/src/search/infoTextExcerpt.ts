@@ -1,5 +1,6 @@
 import type { Location } from '../model';
 import { cleanSingleLineText } from '../text';
+import { findMaxLength } from '../text/findMaxLength';
 import { foldSearchText } from './foldSearchText';
 import { getSearchWords } from './searchWords';
 import { getSearchEntry } from './searchEntries';
@@ -11,17 +12,10 @@ const WIDE_CHARACTER = /[\u2E80-\uFFFF]/;
 
 /** Converts an index in the folded form of `text`, whose length differs, to one in `text`. */
 function findUnfoldedIndex(text: string, foldedIndex: number): number {
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldSearchText(text.slice(0, middle)).length <= foldedIndex) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return findMaxLength(
+    text.length,
+    (length) => foldSearchText(text.slice(0, length)).length <= foldedIndex,
+  );
 }
 
 function shortenPrefix(prefix: string): string {

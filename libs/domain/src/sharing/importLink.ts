@@ -1,4 +1,5 @@
 import { countCodePoints, removeInvisibleCharacters, truncateText } from '../text';
+import { findMaxLength } from '../text/findMaxLength';
 import { decodePercentEscapes } from '../urls/decodePercentEscapes';
 import {
   decodePayload,
@@ -24,19 +25,12 @@ export function buildLandingPageUrl(linkOrigin: string): string {
   return `${linkOrigin}/import`;
 }
 
-/** Finds, by binary search, the longest truncation of `text` that `isAccepted`. */
+/** Finds the longest truncation of `text` that `isAccepted`. */
 function findLongestText(text: string, isAccepted: (text: string) => boolean): string | null {
-  let acceptedLength = 0;
-  let rejectedLength = countCodePoints(text) + 1;
-  while (rejectedLength - acceptedLength > 1) {
-    const length = Math.floor((acceptedLength + rejectedLength) / 2);
-    if (isAccepted(truncateText(text, length))) {
-      acceptedLength = length;
-    } else {
-      rejectedLength = length;
-    }
-  }
-  return acceptedLength === 0 ? null : truncateText(text, acceptedLength);
+  const maxLength = findMaxLength(countCodePoints(text), (length) =>
+    isAccepted(truncateText(text, length)),
+  );
+  return maxLength === 0 ? null : truncateText(text, maxLength);
 }
 
 /** At their limits, all fields but `homepage` and `infoText` fit `MAX_LINK_LENGTH` together. */
