@@ -6,22 +6,23 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.*', 'test/**'];
 
-/** The workspace packages that each shipped directory may import. */
-const ALLOWED_PACKAGES_BY_DIRECTORY = {
-  'libs/domain': [],
-  'libs/api-client': ['domain'],
-  'libs/mobile/services': ['domain'],
-  'libs/mobile/ui': ['domain', 'services'],
-  'libs/mobile/features': ['domain', 'services', 'api-client'],
-  'libs/mobile/screens': ['domain', 'services', 'api-client', 'features', 'ui'],
-  'apps/mobile': ['domain', 'services', 'api-client', 'screens'],
-};
+const SHIPPED_DIRECTORIES = [
+  'libs/domain',
+  'libs/api-client',
+  'libs/mobile/services',
+  'libs/mobile/ui',
+  'libs/mobile/features',
+  'libs/mobile/screens',
+  'apps/mobile',
+];
 
-function createImportBoundary([directory, allowedPackages]) {
+/** npm hoists every package to the root, so an undeclared import would resolve without this rule. */
+function createImportBoundary(directory) {
+  const packageNames = Object.keys(require(`./${directory}/package.json`).dependencies);
   const patterns = [
     {
-      group: ['@pinfold/*', ...allowedPackages.map((name) => `!@pinfold/${name}`)],
-      message: `${directory} may import only these packages: [${allowedPackages.join(', ')}].`,
+      regex: `^(?!\\.|(${packageNames.join('|')})(/|$))`,
+      message: `${directory} may import only the dependencies in its package.json.`,
     },
     {
       regex: '^(\\.\\./)+(apps|bench|dev|libs|scripts|test|.+/src)(/|$)',
@@ -33,9 +34,6 @@ function createImportBoundary([directory, allowedPackages]) {
       message: 'Import lucide-react-native/icons/<name>: the barrel adds 2.3 MB to the bundle.',
     },
   ];
-  if (!directory.includes('mobile')) {
-    patterns.push({ regex: '^react', message: `${directory} is independent of React.` });
-  }
   return {
     files: [`${directory}/src/**`, `${directory}/index.js`],
     ignores: TEST_FILES,
@@ -91,5 +89,5 @@ module.exports = defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['apps/server/**/*.js'], languageOptions: { globals: globals.browser } },
-  Object.entries(ALLOWED_PACKAGES_BY_DIRECTORY).map(createImportBoundary),
+  SHIPPED_DIRECTORIES.map(createImportBoundary),
 );
