@@ -35,3 +35,13 @@ it('suggests the least-used color when all are in use', () => {
 
   expect(getLeastUsedColorHex(buildStyles(usedHexes))).toBe('#8450D8');
 });
+
+it('suggests the color of Uncategorised last', () => {
+  const colorHexes: string[] = [];
+
+  for (let count = 0; count < 17; count += 1) {
+    colorHexes.push(getLeastUsedColorHex(buildStyles(colorHexes)));
+  }
+
+  expect(colorHexes).not.toContain('#64748B');
+});

@@ -27,12 +27,15 @@ export const CATEGORY_COLORS: readonly CategoryColor[] = [
   { name: 'Slate', colorHex: '#64748B' },
 ];
 
-// Coprime with the palette's length: it visits every color, and consecutive ones differ in hue.
+const HUES = CATEGORY_COLORS.slice(0, -1);
+// Coprime with the number of hues: it visits each one, and consecutive ones are far apart.
 const SUGGESTION_STRIDE = 7;
 
-const COLORS_IN_SUGGESTION_ORDER = CATEGORY_COLORS.flatMap(
-  (_color, index) => CATEGORY_COLORS[(index * SUGGESTION_STRIDE) % CATEGORY_COLORS.length] ?? [],
-);
+// Slate comes last, because Uncategorised has it.
+const COLORS_IN_SUGGESTION_ORDER = [
+  ...HUES.flatMap((_color, index) => HUES[(index * SUGGESTION_STRIDE) % HUES.length] ?? []),
+  ...CATEGORY_COLORS.slice(-1),
+];
 
 /** Undefined for a color outside the palette, which another API client can store. */
 export function findCategoryColor(colorHex: string): CategoryColor | undefined {
