@@ -4,7 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HiddenCategoryNotice } from '../components/HiddenCategoryNotice';
 import { useSetVisibility } from '../hooks/useSetVisibility';
 import { CategoryChips } from './CategoryChips';
@@ -20,14 +19,10 @@ type MapHeaderProps = MapMessageProps & Pick<ViewProps, 'onLayout'>;
 
 /** What floats along the top of the map. */
 export function MapHeader({ catalog, selectedCategory, onLayout }: MapHeaderProps): ReactElement {
-  const { top } = useSafeAreaInsets();
-  const { isTablet } = useScreenLayout();
+  const { isTablet, topInset } = useScreenLayout();
 
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.header, { paddingTop: Math.max(top, spacing.sm) + spacing.sm }]}
-    >
+    <View onLayout={onLayout} style={[styles.header, { paddingTop: topInset + spacing.sm }]}>
       {!isTablet && <SearchButton />}
       {catalog.usedCategories.length > 0 && <CategoryChips categories={catalog.usedCategories} />}
       <MapMessage catalog={catalog} selectedCategory={selectedCategory} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapTarget } from '../navigation/routes';
 import { SEARCH_LABEL } from '../search/searchLabel';
 import { SearchResults } from '../search/SearchResults';
+import { useSearchActions } from '../search/useSearchActions';
 import { SIDE_PANEL_WIDTH } from './useMapLayout';
 
 interface SidePanelProps {
@@ -19,6 +20,7 @@ export function SidePanel({ bottomInset, onTargetSelect, children }: SidePanelPr
   const styles = useStyles();
   const { left } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  const { submitQuery } = useSearchActions(query.trim());
 
   return (
     <View
@@ -34,6 +36,7 @@ export function SidePanel({ bottomInset, onTargetSelect, children }: SidePanelPr
             label={SEARCH_LABEL}
             query={query}
             onQueryChange={setQuery}
+            onSubmitEditing={submitQuery}
           />
         </View>
         <KeyboardPadding>
