@@ -8,7 +8,7 @@ import {
   saveLocation,
 } from '@pinfold/test/editor';
 import { pressAndroidBackButton, pressButton, pressInSheet } from '@pinfold/test/render';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 describe('a new location', () => {
   it('is saved with every field', async () => {
@@ -176,6 +176,17 @@ describe('a stored location', () => {
     expect(readStorage().locations).toMatchObject([
       { id: location.id, source: 'import', phone: '5550100' },
     ]);
+  });
+
+  it('updates a default name when its pin moves', async () => {
+    const { readStorage } = await openDraftEditor();
+    await saveLocation();
+    await pressButton('Edit');
+
+    await fireEventAsync(screen.getByLabelText('Pin'), 'dragEnd', { latitude: 46, longitude: 11 });
+    await saveLocation();
+
+    expect(readStorage().locations).toMatchObject([{ name: 'Place at 46.000000, 11.000000' }]);
   });
 
   it('closes without a question when unchanged', async () => {

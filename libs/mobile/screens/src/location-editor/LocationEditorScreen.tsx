@@ -1,3 +1,4 @@
+import { getDefaultLocationName } from '@pinfold/domain';
 import { useFeatures } from '@pinfold/features/app';
 import { buildFormValues } from '@pinfold/features/capture';
 import { useDefaultCategory } from '@pinfold/features/catalog';
@@ -44,11 +45,16 @@ function StoredLocationEditor({ locationId }: { locationId: string }): ReactElem
   if (baseLocation === undefined) {
     return null;
   }
+  // A name that states the coordinates starts blank, so that Save derives it again.
+  const hasCoordinateName =
+    baseLocation.name === getDefaultLocationName({ ...baseLocation, address: null });
   return (
     <LocationEditor
       baseLocation={baseLocation}
       source={baseLocation.source}
-      initialValues={buildFormValues(baseLocation)}
+      initialValues={buildFormValues(
+        hasCoordinateName ? { ...baseLocation, name: '' } : baseLocation,
+      )}
     />
   );
 }
