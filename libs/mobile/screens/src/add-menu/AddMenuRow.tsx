@@ -7,11 +7,14 @@ import {
   TextButton,
   useAnnouncement,
   useColors,
+  useIsCompactWidth,
   type Glyph,
 } from '@pinfold/ui';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { REFUSAL_TEXTS, type ImagePermissionName } from '../permissions/permissionTexts';
+
+const MIN_INLINE_BUTTON_WIDTH = 260;
 
 interface AddMenuRowProps {
   glyph: Glyph;
@@ -58,13 +61,14 @@ interface PermissionRowProps extends AddMenuRowProps {
 /** An `AddMenuRow` that is disabled, with the reason, while its permission is refused. */
 export function PermissionRow({ permissionName, ...rowProps }: PermissionRowProps): ReactElement {
   const { isRefused, openSystemSettings } = usePermissionRefusal(permissionName);
+  const isStacked = useIsCompactWidth(MIN_INLINE_BUTTON_WIDTH);
 
   if (!isRefused) {
     return <AddMenuRow {...rowProps} />;
   }
   return (
-    <View style={styles.refusedRow}>
-      <Pressable role="button" disabled style={styles.refusedOption}>
+    <View style={!isStacked && styles.refusedRow}>
+      <Pressable role="button" disabled style={!isStacked && styles.refusedOption}>
         <RowContent
           isFlush
           title={rowProps.title}

@@ -6,6 +6,7 @@ import {
   radii,
   RowContent,
   spacing,
+  useIsCompactWidth,
   useScreenLayout,
 } from '@pinfold/ui';
 import Move from 'lucide-react-native/icons/move';
@@ -34,20 +35,22 @@ export function PlacementPanel({
   const { gutter } = useScreenLayout();
   const { bottom } = useSafeAreaInsets();
   const padding = { paddingHorizontal: gutter, paddingBottom: Math.max(bottom, spacing.lg) };
+  // Enlarged text would otherwise leave too little height for the map.
+  const hasDetails = !useIsCompactWidth();
+  const hint = isZoomedOut ? 'Tap the area to get closer.' : 'Move the map, or tap the spot.';
+  const tile = cover ? (
+    <DraftCoverImage cover={cover} style={styles.cover} />
+  ) : (
+    <IconTile glyph={Move} size={TILE_SIZE} />
+  );
 
   return (
     <View style={[styles.panel, padding]}>
       <RowContent
         isFlush
         title={cover ? 'Where was it taken?' : 'Where is the place?'}
-        subtitle={isZoomedOut ? 'Tap the area to get closer.' : 'Move the map, or tap the spot.'}
-        leading={
-          cover ? (
-            <DraftCoverImage cover={cover} style={styles.cover} />
-          ) : (
-            <IconTile glyph={Move} size={TILE_SIZE} />
-          )
-        }
+        subtitle={hasDetails ? hint : undefined}
+        leading={hasDetails && tile}
       />
       {isZoomedOut ? (
         <Button label="Zoom in" glyph={ZoomIn} variant="tonal" onPress={onZoomIn} />

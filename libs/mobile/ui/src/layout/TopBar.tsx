@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   // Equal sides center the title; a wider side displaces it instead of overlapping it.
   side: { minWidth: '25%', flexDirection: 'row', alignItems: 'center' },
   trailingSide: { justifyContent: 'flex-end' },
-  title: { flex: 1, paddingHorizontal: spacing.xs, textAlign: 'center' },
+  title: { flex: 1, paddingHorizontal: spacing.sm, textAlign: 'center' },
   // The margin offsets the chevron's own padding, which aligns it with the content below.
   backButton: { flexDirection: 'row', alignItems: 'center', marginLeft: -6 },
 });

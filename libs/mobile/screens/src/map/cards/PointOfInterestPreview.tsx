@@ -33,7 +33,7 @@ export function PointOfInterestPreview({
           <Text role="heading" variant="heading" numberOfLines={2}>
             {fields.name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary">
             {formatCoordinates(coordinates, coordinateFormat)}
           </Text>
         </View>
