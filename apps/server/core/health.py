@@ -5,7 +5,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core.redis import get_redis_client
+from core.redis import redis_client
 from core.schema import document_error
 from core.serialization import Serializer
 from core.views import PublicApiView
@@ -20,7 +20,7 @@ class HealthSerializer(Serializer):
 
 def get_redis_status() -> str:
     try:
-        get_redis_client().ping()
+        redis_client.ping()
     except RedisError:
         return "unavailable"
     return "ok"

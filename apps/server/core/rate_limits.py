@@ -8,7 +8,7 @@ from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 
-from core.redis import get_redis_client
+from core.redis import redis_client
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
@@ -21,7 +21,7 @@ def enforce_rate_limit(scope: str, identity: str) -> None:
     digest = salted_hmac(scope, identity, algorithm="sha256").hexdigest()
     key = f"{settings.REDIS_KEY_PREFIX}:rate:{scope}:{window_index}:{digest}"
 
-    with get_redis_client().pipeline() as pipeline:
+    with redis_client.pipeline() as pipeline:
         pipeline.incr(key)
         pipeline.expire(key, period_seconds)
         request_count, _ = pipeline.execute()

@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Mapping
-from functools import cache
 
 import httpx
 from django.conf import settings
@@ -11,6 +10,7 @@ from core.errors import ApiError, ErrorCode
 from geocoding.results import GeocodeResult, convert_features
 
 logger = logging.getLogger(__name__)
+http_client = httpx.Client(headers={"User-Agent": "Pinfold"})
 
 TIMEOUT_SECONDS = 5
 SEARCH_RESULT_LIMIT = 10
@@ -38,14 +38,9 @@ def fetch_results(path: str, parameters: Mapping[str, str | float]) -> list[Geoc
         raise GeocoderUnavailableError("GEOCODER_URL is not set.")
     url = settings.GEOCODER_URL.rstrip("/") + path
     try:
-        response = get_client().get(url, params=parameters, timeout=TIMEOUT_SECONDS)
+        response = http_client.get(url, params=parameters, timeout=TIMEOUT_SECONDS)
         return convert_features(response.raise_for_status().json()["features"])
     except (httpx.HTTPError, ValueError, KeyError, TypeError, AttributeError) as error:
         # The message of the error can contain the URL, and with it the search text.
         logger.warning("GET %s on the geocoder failed with %s", path, type(error).__name__)
         raise GeocoderUnavailableError from None
-
-
-@cache
-def get_client() -> httpx.Client:
-    return httpx.Client(headers={"User-Agent": "Pinfold"})

@@ -6,7 +6,7 @@ from django.core.exceptions import ImproperlyConfigured
 
 from config.rates import parse_rate
 from core.rate_limits import enforce_rate_limit, get_client_identity
-from core.redis import get_redis_client
+from core.redis import redis_client
 from tests.support.api import request_code
 from tests.support.builders import EMAIL
 
@@ -33,15 +33,15 @@ def test_request_succeeds_after_retry_after(anonymous_device, set_rate_limit, ad
 def test_counter_does_not_name_the_identity(settings):
     enforce_rate_limit("code_per_address", EMAIL)
 
-    [key] = get_redis_client().keys(f"{settings.REDIS_KEY_PREFIX}*")
+    [key] = redis_client.keys(f"{settings.REDIS_KEY_PREFIX}*")
     assert EMAIL not in key.decode()
 
 
 def test_counter_expires(settings):
     enforce_rate_limit("code_per_address", EMAIL)
 
-    [key] = get_redis_client().keys(f"{settings.REDIS_KEY_PREFIX}*")
-    assert get_redis_client().ttl(key) > 0
+    [key] = redis_client.keys(f"{settings.REDIS_KEY_PREFIX}*")
+    assert redis_client.ttl(key) > 0
 
 
 @pytest.mark.parametrize(

@@ -11,7 +11,7 @@ from urllib.parse import urlsplit
 from django.conf import settings
 from django.db import connection
 
-from core.redis import get_redis_client
+from core.redis import redis_client
 
 UNLIMITED_RATE = "1000000/minute"
 
@@ -96,6 +96,6 @@ def run_worker(environment, log_path, *options):
 
 
 def delete_redis_keys():
-    client = get_redis_client()
+    client = redis_client
     for key in client.scan_iter(f"{settings.REDIS_KEY_PREFIX}*"):
         client.delete(key)
