@@ -7,7 +7,7 @@ export interface DeviceOptions extends DeviceSetup {
   launchUrl?: string;
 }
 
-export async function waitForApp(page: Page) {
+async function waitForApp(page: Page) {
   await page
     .locator('[role=button], [role=tab]')
     .first()

@@ -14,7 +14,7 @@ export async function readMails(emailAddress: string) {
 }
 
 /** Waits until the server has sent `minimumCount` mails to `emailAddress`. */
-export async function readLatestMail(emailAddress: string, minimumCount = 1) {
+async function readLatestMail(emailAddress: string, minimumCount = 1) {
   await expect
     .poll(async () => (await readMails(emailAddress)).length)
     .toBeGreaterThanOrEqual(minimumCount);
@@ -26,7 +26,7 @@ export async function readSignInCode(emailAddress: string, minimumCount = 1) {
   return text.match(/\b\d{6}\b/)![0];
 }
 
-export function getMailComposer(page: Page) {
+function getMailComposer(page: Page) {
   return page.getByRole('dialog', { name: 'Mail composer' });
 }
 

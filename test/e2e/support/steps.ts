@@ -59,10 +59,6 @@ export async function setPermission(page: Page, name: PermissionName, status: Pe
   );
 }
 
-export async function denyPermission(page: Page, name: PermissionName) {
-  await setPermission(page, name, 'blocked');
-}
-
 /** With `pending`, position requests never settle. */
 export async function setPositionResult(page: Page, positionResult: PositionResult | 'pending') {
   await page.evaluate((result) => {
@@ -86,8 +82,4 @@ export async function failStorageWrites(page: Page) {
 /** Delivers `linkUrl` to the running app. */
 export async function openLink(page: Page, linkUrl: string) {
   await page.evaluate((url) => window.previewServices.links.emitUrl(url), linkUrl);
-}
-
-export function getOpenedUrls(page: Page) {
-  return page.evaluate(() => window.previewServices.links.openedUrls);
 }
