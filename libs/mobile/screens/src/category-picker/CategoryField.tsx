@@ -79,7 +79,7 @@ export function CategoryField({
         <Text variant="caption" color="textSecondary">
           {proposal.isSelected
             ? `Saving adds “${proposal.name}” to your categories.`
-            : `“${proposal.name}” is your friend’s category. Tap it to add it to yours.`}
+            : `Tap “${proposal.name}” to add your friend’s category.`}
         </Text>
       )}
       <CategoryPickerSheet

@@ -112,10 +112,10 @@ describe('the Search key', () => {
     expect(screen.getByPlaceholderText('Place at 45.500000, 10.250000')).toBeOnTheScreen();
   });
 
-  it('opens address search when no location matches', async () => {
+  it('does not open address search when no location matches', async () => {
     await submitQuery('navy pier');
 
-    expect(screen.getByPlaceholderText('Address or landmark')).toHaveDisplayValue('navy pier');
+    expect(screen.queryByPlaceholderText('Address or landmark')).toBeNull();
   });
 
   it('stays on the results when a location matches', async () => {

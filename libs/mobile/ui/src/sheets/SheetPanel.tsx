@@ -47,6 +47,8 @@ export function SheetPanel({
         <View style={styles.handle} />
       </View>
       <ScrollView
+        // With the controls in `footer`, a hardware keyboard could not scroll the content otherwise.
+        tabIndex={footer ? 0 : undefined}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
