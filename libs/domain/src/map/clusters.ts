@@ -104,6 +104,9 @@ function buildFeatures(
   previousClusters: readonly Cluster[],
   originLongitude: number,
 ): LocationFeature[] {
+  if (previousClusters.length === 0) {
+    return locations.map((location) => buildFeature(location, originLongitude));
+  }
   const newLocations = new Set(locations);
   const features = previousClusters.flatMap((cluster) => {
     const members = cluster.locations.filter((location) => newLocations.delete(location));

@@ -40,16 +40,18 @@ const FOLDED_CHARACTERS = new RegExp(
   'g',
 );
 
-function foldCharacter(character: string): string {
-  if (
-    (character >= '\u0660' && character <= '\u0669') ||
-    (character >= '\u06F0' && character <= '\u06F9')
-  ) {
-    return convertArabicDigits(character);
+function computeReplacement(character: string): string {
+  if (character >= 'ァ' && character <= 'ヶ') {
+    return String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
   }
-  return character >= 'ァ' && character <= 'ヶ'
-    ? String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET)
-    : (REPLACEMENT_BY_LETTER[character] ?? '');
+  const digit = convertArabicDigits(character);
+  return digit === character ? '' : digit;
+}
+
+const replacementCache = { ...REPLACEMENT_BY_LETTER };
+
+function foldCharacter(character: string): string {
+  return (replacementCache[character] ??= computeReplacement(character));
 }
 
 /** The form in which search compares text: without case, accents, apostrophes or width. */

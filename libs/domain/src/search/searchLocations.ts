@@ -1,6 +1,6 @@
 import type { DisplayCategory, Location } from '../model';
 import { foldSearchText } from './foldSearchText';
-import { buildSearchTerm, rankEntry } from './rankEntry';
+import { buildSearchTerm, sortByRank } from './ranking';
 import { getSearchEntries } from './searchEntries';
 import { getSearchWords } from './searchWords';
 
@@ -24,18 +24,5 @@ export function searchLocations(
   if (terms.length === 0) {
     return [];
   }
-  const foldedQuery = foldSearchText(query).trim();
-
-  // A bucket for each rank orders the matches without a comparison sort.
-  const locationsByRank: Location[][] = [];
-  getSearchEntries(locations).forEach((entry) => {
-    const rank = rankEntry(entry, terms);
-    if (rank !== null) {
-      const isWholeName =
-        entry.nameEnd === foldedQuery.length && entry.text.startsWith(foldedQuery);
-      (locationsByRank[isWholeName ? 0 : rank] ??= []).push(entry.location);
-    }
-  });
-  // `flat` copies one element at a time, which is several times slower.
-  return new Array<Location>().concat(...Object.values(locationsByRank));
+  return sortByRank(getSearchEntries(locations), terms, foldSearchText(query).trim());
 }

@@ -1,4 +1,4 @@
-import type { DisplayCategory } from '../model';
+import type { DisplayCategory, Location } from '../model';
 import { getSearchWords, WORD_SEPARATORS } from './searchWords';
 import type { SearchEntry } from './searchEntries';
 
@@ -13,7 +13,10 @@ const INFO_TEXT_WORD_RANK = 7;
 const ELSEWHERE_RANK = 8;
 const ABSENT_RANK = 9;
 
-const SEPARATORS = new Set<string | undefined>(WORD_SEPARATORS);
+// Without a JIT, a property lookup is faster than `Set.has`.
+const IS_SEPARATOR = Object.fromEntries(
+  Array.from(WORD_SEPARATORS, (character) => [character, true]),
+);
 
 /** A query word, with everything about it that is the same for all entries. */
 export interface SearchTerm {
@@ -46,10 +49,10 @@ export function buildSearchTerm(word: string, categories: readonly DisplayCatego
 function rankText(entry: SearchEntry, term: SearchTerm, index: number): number {
   const { text, nameEnd } = entry;
   if (index === 0) {
-    return SEPARATORS.has(text[term.word.length]) ? NAME_FIRST_WORD_RANK : NAME_START_RANK;
+    return IS_SEPARATOR[text[term.word.length] ?? ''] ? NAME_FIRST_WORD_RANK : NAME_START_RANK;
   }
   let wordIndex = index;
-  if (!SEPARATORS.has(text[index - 1])) {
+  if (!IS_SEPARATOR[text[index - 1] ?? '']) {
     wordIndex = term.spacedWord === null ? -1 : text.indexOf(term.spacedWord, index);
   }
   if (index < nameEnd) {
@@ -62,7 +65,7 @@ function rankText(entry: SearchEntry, term: SearchTerm, index: number): number {
 }
 
 /** The sum of the ranks of `terms`, at least 1; null if `entry` lacks one of them. */
-export function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[]): number | null {
+function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[]): number | null {
   let rankSum = 0;
   // Without a JIT, `for…of` would allocate an iterator for each entry.
   for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
@@ -80,4 +83,25 @@ export function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[]): num
     rankSum += rank;
   }
   return rankSum;
+}
+
+/** The locations that have all of `terms`, best first. A name that equals the query is the best. */
+export function sortByRank(
+  entries: readonly SearchEntry[],
+  terms: readonly SearchTerm[],
+  foldedQuery: string,
+): Location[] {
+  const queryLength = foldedQuery.length;
+  // A bucket for each rank orders the matches without a comparison sort.
+  const locationsByRank: Location[][] = [];
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex += 1) {
+    const entry = entries[entryIndex] as SearchEntry;
+    const rank = rankEntry(entry, terms);
+    if (rank !== null) {
+      const isWholeName = entry.nameEnd === queryLength && entry.text.startsWith(foldedQuery);
+      (locationsByRank[isWholeName ? 0 : rank] ??= []).push(entry.location);
+    }
+  }
+  // `flat` copies one element at a time, which is several times slower.
+  return new Array<Location>().concat(...Object.values(locationsByRank));
 }
