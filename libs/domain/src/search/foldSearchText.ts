@@ -1,6 +1,7 @@
 import { convertArabicDigits } from '../text';
 
-const PLAIN_ASCII = /^[\n -&(-_a-~]*$/;
+/** Consecutive characters that need more than lowercasing: apostrophes, and all beyond ASCII. */
+const SPECIAL_SEQUENCE = /[^\n -&(-_a-~]+/g;
 
 // Accents, Hebrew and Arabic vowel points and variation selectors. The marks of Indic scripts, Thai
 // and kana are absent on purpose: they spell different words.
@@ -34,13 +35,12 @@ const REPLACEMENT_BY_LETTER: Record<string, string> = {
 
 const REPLACED_LETTERS = Object.keys(REPLACEMENT_BY_LETTER).join('');
 
-// One pattern for all, because each pass over the text is slow without a JIT.
 const FOLDED_CHARACTERS = new RegExp(
   `[${OPTIONAL_MARKS}${FORMAT_CHARACTERS}${ARABIC_DIGITS}${APOSTROPHES}${REPLACED_LETTERS}ァ-ヶ]`,
   'g',
 );
 
-function computeReplacement(character: string): string {
+function foldCharacter(character: string): string {
   if (character >= 'ァ' && character <= 'ヶ') {
     return String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
   }
@@ -48,22 +48,24 @@ function computeReplacement(character: string): string {
   return digit === character ? '' : digit;
 }
 
-const replacementCache = { ...REPLACEMENT_BY_LETTER };
+// Sequences repeat, and on Android Hermes calls into Java for each `normalize`.
+const foldedSequences = new Map<string, string>();
 
-function foldCharacter(character: string): string {
-  return (replacementCache[character] ??= computeReplacement(character));
+function foldSequence(sequence: string): string {
+  let foldedSequence = foldedSequences.get(sequence);
+  if (foldedSequence === undefined) {
+    // NFKD would turn an acute accent that was typed as an apostrophe into a space.
+    foldedSequence = sequence
+      .replaceAll('´', '')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(FOLDED_CHARACTERS, foldCharacter);
+    foldedSequences.set(sequence, foldedSequence);
+  }
+  return foldedSequence;
 }
 
 /** The form in which search compares text: without case, accents, apostrophes or width. */
 export function foldSearchText(text: string): string {
-  // On Android, Hermes calls into Java for `normalize`.
-  if (PLAIN_ASCII.test(text)) {
-    return text.toLowerCase();
-  }
-  // NFKD would turn an acute accent that was typed as an apostrophe into a space.
-  return text
-    .replaceAll('´', '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(FOLDED_CHARACTERS, foldCharacter);
+  return text.replace(SPECIAL_SEQUENCE, foldSequence).toLowerCase();
 }
