@@ -45,7 +45,7 @@ function foldCharacter(character: string): string {
     return String.fromCharCode(character.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
   }
   const digit = convertArabicDigits(character);
-  return digit === character ? '' : digit;
+  return digit === character ? (REPLACEMENT_BY_LETTER[character] ?? '') : digit;
 }
 
 // Sequences repeat, and on Android Hermes calls into Java for each `normalize`.
